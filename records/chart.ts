@@ -1,10 +1,25 @@
 /** A chart, and the records that belong to one. Timestamps are ISO instants in UTC. */
-import type { HouseSystem } from '@/astronomy/bodies';
+import { HOUSE_SYSTEMS, type HouseSystem } from '@/astronomy/bodies';
 import { jdUtFromClock } from '@/astronomy/calendar';
-import type { Dial } from '@/hamburg/dials';
-import type { HamburgSystem } from '@/hamburg/houses';
-import type { PointKey } from '@/hamburg/points';
-import type { Place } from './place';
+import { DIALS, type Dial } from '@/hamburg/dials';
+import { HAMBURG_SYSTEMS, type HamburgSystem } from '@/hamburg/houses';
+import { POINTS, type PointKey } from '@/hamburg/points';
+import { LIMITS } from './limits';
+import { PLACE_FIELDS, PLACE_RULE, type Place } from './place';
+import {
+    clockTime,
+    decimal,
+    ephemerisDate,
+    flag,
+    identifier,
+    instant,
+    listOf,
+    oneOf,
+    optional,
+    shape,
+    text,
+    type FieldRules,
+} from './rules';
 
 export const CHART_KINDS = ['natal', 'event', 'custom', 'group', 'return'] as const;
 export type ChartKind = (typeof CHART_KINDS)[number];
@@ -20,6 +35,8 @@ export interface ClockMoment {
     utcOffsetMinutes: number;
     timeUnknown: boolean;
 }
+
+type CustomPositions = Partial<Record<PointKey, number>>;
 
 export interface Chart extends ClockMoment {
     id: string;
@@ -37,7 +54,7 @@ export interface Chart extends ClockMoment {
     memberIds: string[];
     groupMode?: GroupMode;
     /** Longitudes in degrees. A blank point is absent. */
-    customPositions?: Partial<Record<PointKey, number>>;
+    customPositions?: CustomPositions;
     createdAt: string;
     updatedAt: string;
 }
@@ -82,3 +99,75 @@ export interface LifeEvent extends ClockMoment {
 export function jdUtOf({ datetimeLocal, utcOffsetMinutes, timeUnknown }: ClockMoment): number {
     return jdUtFromClock(timeUnknown ? `${datetimeLocal.slice(0, 10)}T12:00:00` : datetimeLocal, utcOffsetMinutes);
 }
+
+/** A group that deletions have left with too few members. It stays stored, to be repaired. */
+export function isInvalidGroup({ kind, memberIds }: Chart): boolean {
+    return kind === 'group' && memberIds.length < LIMITS.groupMembers.min;
+}
+
+function hasSoundMembers({ id, kind, memberIds }: Chart): boolean {
+    if (kind !== 'group') return memberIds.length === 0;
+    return !memberIds.includes(id) && new Set(memberIds).size === memberIds.length;
+}
+
+const MOMENT_FIELDS: FieldRules<ClockMoment> = {
+    datetimeLocal: clockTime,
+    utcOffsetMinutes: PLACE_FIELDS.utcOffsetMinutes,
+    timeUnknown: flag,
+};
+
+const CUSTOM_POSITION_FIELDS = Object.fromEntries(
+    POINTS.map((key) => [key, optional(decimal(LIMITS.longitudeDeg))]),
+) as FieldRules<CustomPositions>;
+
+export const CHART_FIELDS: FieldRules<Chart> = {
+    id: identifier,
+    name: text(LIMITS.name),
+    kind: oneOf(CHART_KINDS),
+    ...MOMENT_FIELDS,
+    placeName: PLACE_FIELDS.name,
+    lat: PLACE_FIELDS.lat,
+    lon: PLACE_FIELDS.lon,
+    timeZone: PLACE_FIELDS.timeZone,
+    offsetTyped: flag,
+    houseSystem: oneOf(HOUSE_SYSTEMS),
+    parentChartId: optional(identifier),
+    memberIds: listOf(identifier, LIMITS.groupMembers.max),
+    groupMode: optional(oneOf(GROUP_MODES)),
+    customPositions: optional(shape<CustomPositions>(CUSTOM_POSITION_FIELDS)),
+    createdAt: instant,
+    updatedAt: instant,
+};
+
+export const CHART_RULE = shape<Chart>(CHART_FIELDS, (chart) => (hasSoundMembers(chart) ? undefined : 'memberIds'));
+
+export const CHART_SETTINGS_RULE = shape<ChartSettings>({
+    chartId: identifier,
+    dial: oneOf(DIALS),
+    pointerDeg: decimal(LIMITS.longitudeDeg),
+    enabledPoints: listOf(oneOf(POINTS)),
+    orbDeg: decimal(LIMITS.orbDeg),
+    crossArms: flag,
+    houseView: optional(oneOf(HAMBURG_SYSTEMS)),
+    localPlace: optional(PLACE_RULE),
+    asOfDate: optional(ephemerisDate),
+    updatedAt: instant,
+});
+
+export const NOTE_RULE = shape<Note>({
+    id: identifier,
+    chartId: optional(identifier),
+    pointKey: optional(oneOf(POINTS)),
+    body: text(LIMITS.note),
+    updatedAt: instant,
+});
+
+export const LIFE_EVENT_RULE = shape<LifeEvent>({
+    id: identifier,
+    chartId: identifier,
+    title: text(LIMITS.eventTitle),
+    ...MOMENT_FIELDS,
+    place: optional(PLACE_RULE),
+    note: optional(text(LIMITS.note)),
+    updatedAt: instant,
+});

@@ -1,0 +1,12 @@
+/** Runs tasks one at a time, in the order given. A task that fails does not stop the next. */
+
+export type Queue = <T>(task: () => Promise<T>) => Promise<T>;
+
+export function createQueue(): Queue {
+    let last: Promise<unknown> = Promise.resolve();
+    return (task) => {
+        const result = last.then(task);
+        last = result.catch(() => undefined);
+        return result;
+    };
+}
