@@ -41,10 +41,11 @@ function matchSumsOf({ sums, firsts, seconds, points }: DialIndex, reachDeg: num
         const a = firsts[pair];
         const b = seconds[pair];
         if (a !== place && b !== place) continue;
-        for (const other of itemsNear(sums, points[a].lonDeg + points[b].lonDeg, reachDeg)) {
-            const c = firsts[other];
-            const d = seconds[other];
-            if (a !== c && a !== d && b !== c && b !== d) matches.push(pair, other);
+        const others = itemsNear(sums, points[a].lonDeg + points[b].lonDeg, reachDeg);
+        for (let i = 0; i < others.length; i++) {
+            const c = firsts[others[i]];
+            const d = seconds[others[i]];
+            if (a !== c && a !== d && b !== c && b !== d) matches.push(pair, others[i]);
         }
     }
     return matches;
@@ -73,7 +74,8 @@ export function findEqualSums(index: DialIndex, kind: 'picture' | 'symmetry', po
 /** The same picture solved for one of its four points, which becomes the D of A+B−C = D. */
 export function respell(picture: Pattern, point: DialPoint): Pattern {
     const { id, kind, points, orbDeg, axisDeg } = picture;
-    const place = points.findIndex((member) => member.id === point.id);
+    let place = 0;
+    while (place < 3 && points[place].id !== point.id) place++;
     const partner = points[place % 2 === 0 ? place + 1 : place - 1];
     return place < 2
         ? { id, kind, points: [points[2], points[3], partner, points[place]], orbDeg: -orbDeg, axisDeg }
