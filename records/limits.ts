@@ -14,6 +14,7 @@ export const LIMITS = {
     formula: { min: 1, max: 200 },
     lat: { min: -90, max: 90 },
     lon: { min: -180, max: 180 },
+    typedOffsetMinutes: { min: -720, max: 840 },
     /** Wider than today's zones: Manila stood at −15:56 until 1844, and Alaska past +15:00 until 1867 (tzdata). */
     storedOffsetMinutes: { min: -1440, max: 1440 },
     longitudeDeg: { min: 0, max: 360 },

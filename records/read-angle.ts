@@ -1,4 +1,5 @@
 /** Typed angles and orbs: `12,5`, `12°30′`, `12 30 15`, `15′`, `56″`. */
+import type { Bounds } from './limits';
 import { accept, acceptWithin, refuse, splitSign, tidy, type Reading } from './reading';
 
 /** `over-59`: minutes or seconds of 60 or more. */
@@ -31,12 +32,12 @@ export function readSexagesimal(text: string): Reading<number, 'over-59'> {
 }
 
 /** An angle in degrees, within a range that includes both its ends. */
-export function readAngle(text: string, minDeg: number, maxDeg: number): Reading<number, AngleProblem> {
+export function readAngle(text: string, boundsDeg: Bounds): Reading<number, AngleProblem> {
     const typed = tidy(text);
     if (!typed) return refuse('empty');
     const { sign = 1, rest } = splitSign(typed);
     const size = readSexagesimal(rest);
-    return size.ok ? acceptWithin(sign * size.value, minDeg, maxDeg) : size;
+    return size.ok ? acceptWithin(sign * size.value, boundsDeg) : size;
 }
 
 /** An angle with a word before it, after it, or where its degree sign would be: `n 48 51`, `48°51'n`, `24 gem 09`. */

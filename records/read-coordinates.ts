@@ -1,4 +1,5 @@
 /** Typed latitudes and longitudes: `48,85`, `48N51`, `48°51′N`, `N 48 51 30`, `0W35`, `4,49 O`. */
+import { LIMITS } from './limits';
 import { readAroundWord, type AngleProblem } from './read-angle';
 import { accept, acceptWithin, refuse, splitSign, tidy, type Reading } from './reading';
 
@@ -30,10 +31,10 @@ export function readDirected(text: string, axis: Axis): Reading<number, Coordina
 
 export function readLatitude(text: string): Reading<number, CoordinateProblem> {
     const lat = readDirected(tidy(text), 'north-south');
-    return lat.ok ? acceptWithin(lat.value, -90, 90) : lat;
+    return lat.ok ? acceptWithin(lat.value, LIMITS.lat) : lat;
 }
 
 export function readLongitude(text: string): Reading<number, CoordinateProblem> {
     const lon = readDirected(tidy(text), 'east-west');
-    return lon.ok ? acceptWithin(lon.value, -180, 180) : lon;
+    return lon.ok ? acceptWithin(lon.value, LIMITS.lon) : lon;
 }

@@ -1,12 +1,10 @@
 /** Typed offsets from UT: `UTC+2`, `+5:30`, `GMT-3`, `5,5`, `+0530`, `+0:09:21`, `1he00`. */
+import { LIMITS } from './limits';
 import { readDirected, type CoordinateProblem } from './read-coordinates';
 import { accept, acceptWithin, refuse, tidy, type Reading } from './reading';
 
 /** `ambiguous-fraction`: `5.20` could be 5 h 12 or 5 h 20. */
 export type OffsetProblem = Exclude<CoordinateProblem, 'wrong-axis'> | 'ambiguous-fraction';
-
-const MIN_TYPED_MINUTES = -720;
-const MAX_TYPED_MINUTES = 840;
 
 /** Brings the other ways to part hours from minutes to the one with a colon. */
 function withColons(text: string): string {
@@ -30,5 +28,5 @@ export function readOffset(text: string): Reading<number, OffsetProblem> {
     if (!hours.ok) return refuse(hours.problem === 'wrong-axis' ? 'unreadable' : hours.problem);
     const isDecimalHours = /^\D*\d*[.,]/.test(amount);
     if (isDecimalHours && !Number.isInteger(hours.value * 4)) return refuse('ambiguous-fraction');
-    return acceptWithin(Math.round(hours.value * 3600) / 60, MIN_TYPED_MINUTES, MAX_TYPED_MINUTES);
+    return acceptWithin(Math.round(hours.value * 3600) / 60, LIMITS.typedOffsetMinutes);
 }

@@ -1,5 +1,6 @@
 /** What the readers of typed input share. docs/places.md lists the spellings that they accept. */
 import { foldText } from './fold-text';
+import type { Bounds } from './limits';
 
 /** A value, or the code of what is wrong. Any reader can find its text `empty` or `unreadable`. */
 export type Reading<Value, Problem extends string = never> =
@@ -14,7 +15,7 @@ export function refuse<Problem extends string>(problem: Problem): { ok: false; p
 }
 
 /** Both ends are allowed. Adding zero turns −0 into 0. */
-export function acceptWithin(value: number, min: number, max: number): Reading<number, 'out-of-range'> {
+export function acceptWithin(value: number, { min, max }: Bounds): Reading<number, 'out-of-range'> {
     return value >= min && value <= max ? accept(value + 0) : refuse('out-of-range');
 }
 

@@ -20,9 +20,9 @@ const read = {
     latitude: (text) => outcome(readLatitude(text)),
     longitude: (text) => outcome(readLongitude(text)),
     offset: (text) => outcome(readOffset(text)),
-    angle: (text) => outcome(readAngle(text, -360, 360)),
+    angle: (text) => outcome(readAngle(text, { min: -360, max: 360 })),
     zodiac: (text) => outcome(readEclipticLongitude(text, [SIGNS, FRENCH_SIGNS])),
-    whole: (text) => outcome(readWholeNumber(text, -5, 5000)),
+    whole: (text) => outcome(readWholeNumber(text, { min: -5, max: 5000 })),
 };
 const always = (arbitrary, check) =>
     fc.assert(
