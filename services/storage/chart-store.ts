@@ -1,5 +1,6 @@
 /** The store of charts, whose copies, deletions and imports reach into other tables. */
 import type { Chart } from '@/records/chart';
+import type { ChartImport } from '@/records/chart-files/review';
 import { byTable, keyOf, TABLES } from '@/records/tables';
 import type { Changes, LongWrite } from './database';
 import { createRecordStore, required, stamped, type Draft, type RecordStore, type StoreContext } from './record-store';
@@ -9,11 +10,6 @@ export interface DeletionImpact {
     eventCount: number;
     /** The groups that would lose a member, as they would then be. */
     groups: Chart[];
-}
-
-export interface ChartImport {
-    chart: Draft<'charts'>;
-    note?: string;
 }
 
 export interface ChartStore extends RecordStore<'charts'> {

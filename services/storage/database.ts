@@ -21,6 +21,8 @@ import { createSubscribers, type Subscribe } from './subscribers';
 export interface Changes {
     put?: Partial<RecordsByTable>;
     remove?: Partial<Record<TableName, readonly string[]>>;
+    /** A last step outside SQLite. If it fails, so does the whole write. */
+    beforeCommit?: () => Promise<void>;
 }
 
 export interface LongWrite {
@@ -57,7 +59,10 @@ export async function openDatabase(connection: Connection): Promise<Database> {
     const tables = byTable((table) => mirrors[table].reader) as Database['tables'];
     const { subscribe, notify } = createSubscribers<readonly TableName[]>();
 
-    async function execute({ put, remove }: Changes, { onProgress, signal }: LongWrite): Promise<RecordsByTable> {
+    async function execute(
+        { put, remove, beforeCommit }: Changes,
+        { onProgress, signal }: LongWrite,
+    ): Promise<RecordsByTable> {
         const newChartIds = new Set(put?.charts?.map(({ id }) => id));
         const hasChart = (id: string): boolean => newChartIds.has(id) || tables.charts.get(id) !== undefined;
         const total = TABLE_NAMES.reduce((sum, table) => sum + (put?.[table]?.length ?? 0), 0);
@@ -76,6 +81,7 @@ export async function openDatabase(connection: Connection): Promise<Database> {
         for (const table of [...TABLE_NAMES].reverse()) {
             for (const keys of batchesOf(remove?.[table] ?? [])) await deleteRows(connection, table, keys);
         }
+        await beforeCommit?.();
         return written as RecordsByTable;
     }
 

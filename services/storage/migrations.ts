@@ -19,14 +19,16 @@ const MIGRATIONS = [
     CREATE INDEX eventsByChart ON events (chartId);`,
 ];
 
+export const DATABASE_FORMAT = MIGRATIONS.length;
+
 /** To be called within a transaction. */
 export async function migrate(connection: Connection): Promise<void> {
     const [{ user_version: format }] = await connection.getAllAsync<{ user_version: number }>(
         'PRAGMA user_version',
         [],
     );
-    if (format > MIGRATIONS.length) throw new StorageError('newerVersion');
-    for (let done = format; done < MIGRATIONS.length; done++) {
+    if (format > DATABASE_FORMAT) throw new StorageError('newerVersion');
+    for (let done = format; done < DATABASE_FORMAT; done++) {
         await connection.execAsync(MIGRATIONS[done]);
         await connection.execAsync(`PRAGMA user_version = ${done + 1}`);
     }
