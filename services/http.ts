@@ -16,8 +16,3 @@ export async function getJson(
 ): Promise<unknown> {
     return (await axios.get<unknown>(url, { params, headers, timeout: timeoutMs })).data;
 }
-
-/** The fields of a value from outside; none if it is not an object. */
-export function fieldsOf(value: unknown): Record<string, unknown> {
-    return typeof value === 'object' && value !== null ? (value as Record<string, unknown>) : {};
-}

@@ -1,6 +1,8 @@
 /** Orbital elements from a service in the format of JPL's Small-Body Database API 1.3. See docs/places.md. */
 import type { OrbitalElements, SmallBody } from '@/astronomy/bodies';
-import { fieldsOf, getJson } from './http';
+import { ELEMENTS_RULE } from '@/records/cached-orbit';
+import { isObject, validated } from '@/records/rules';
+import { getJson } from './http';
 
 export interface OrbitSource {
     /** Rejects unless a whole, plausible set of elements came back. */
@@ -36,6 +38,8 @@ interface OrbitSourceOptions {
 const FIRST_PAUSE_MS = 5000;
 const LONGEST_PAUSE_MS = 300_000;
 
+const fieldsOf = (value: unknown): Record<string, unknown> => (isObject(value) ? value : {});
+
 function readNumber(value: unknown): number {
     if (typeof value === 'number') return value;
     return typeof value === 'string' && value.trim() !== '' ? Number(value) : NaN;
@@ -45,7 +49,7 @@ function readElements(orbit: unknown): OrbitalElements {
     const { epoch, elements } = fieldsOf(orbit);
     const listed = Array.isArray(elements) ? elements.map(fieldsOf) : [];
     const pick = (name: string): number => readNumber(listed.find((element) => element.name === name)?.value);
-    const read = {
+    return validated(ELEMENTS_RULE, {
         epoch: readNumber(epoch),
         e: pick('e'),
         a: pick('a'),
@@ -53,10 +57,7 @@ function readElements(orbit: unknown): OrbitalElements {
         om: pick('om'),
         w: pick('w'),
         ma: pick('ma'),
-    };
-    const isEllipse = read.e >= 0 && read.e < 1 && read.a > 0 && read.i >= 0 && read.i <= 180;
-    if (isEllipse && read.epoch > 0 && Object.values(read).every(Number.isFinite)) return read;
-    throw new Error('The orbit service sent unreadable elements');
+    });
 }
 
 /** The service asks to be told who calls. A browser sets this header itself and lets no page change it. */

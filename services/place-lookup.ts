@@ -1,6 +1,8 @@
 /** Place search through the app's own endpoint. The contract is in docs/places.md. */
+import { LIMITS } from '@/records/limits';
 import type { Place } from '@/records/place';
-import { fieldsOf, getJson } from './http';
+import { decimal, optional, problemsOf, shape, text, validated } from '@/records/rules';
+import { getJson } from './http';
 
 export interface FoundPlace extends Place {
     name: string;
@@ -11,22 +13,19 @@ export interface PlaceLookup {
     search(text: string): Promise<FoundPlace[]>;
 }
 
-const isWithin = (value: unknown, min: number, max: number): value is number =>
-    typeof value === 'number' && value >= min && value <= max;
+const FOUND_PLACE_RULE = shape<FoundPlace>({
+    name: text({ ...LIMITS.placeName, min: 1 }),
+    lat: decimal(LIMITS.lat),
+    lon: decimal(LIMITS.lon),
+    utcOffsetMinutes: decimal(LIMITS.typedOffsetMinutes),
+    timeZone: optional(text(LIMITS.placeName)),
+});
 
-function readPlace(entry: unknown): FoundPlace | undefined {
-    const { name, lat, lon, utcOffsetMinutes, timeZone } = fieldsOf(entry);
-    if (typeof name !== 'string' || name.trim() === '') return undefined;
-    if (!isWithin(lat, -90, 90) || !isWithin(lon, -180, 180) || !isWithin(utcOffsetMinutes, -720, 840))
-        return undefined;
-    const place = { name: name.trim(), lat, lon, utcOffsetMinutes };
-    return typeof timeZone === 'string' ? { ...place, timeZone } : place;
-}
-
+/** A faulty entry is left out; a reply with nothing else counts as garbled. */
 function readPlaces(reply: unknown): FoundPlace[] {
     if (Array.isArray(reply)) {
-        const places = reply.flatMap((entry) => readPlace(entry) ?? []);
-        if (places.length > 0 || reply.length === 0) return places;
+        const sound = reply.filter((entry) => problemsOf(FOUND_PLACE_RULE, entry).length === 0);
+        if (sound.length > 0 || reply.length === 0) return sound.map((entry) => validated(FOUND_PLACE_RULE, entry));
     }
     throw new Error('The place lookup sent an unreadable reply');
 }
@@ -34,8 +33,8 @@ function readPlaces(reply: unknown): FoundPlace[] {
 /** Without an address the lookup finds nothing and never fails, so that the atlas serves alone. */
 export function createPlaceLookup(url: string | undefined, timeoutMs?: number): PlaceLookup {
     return {
-        async search(text) {
-            const q = text.trim();
+        async search(typed) {
+            const q = typed.trim();
             return url && q ? readPlaces(await getJson(url, { params: { q }, timeoutMs })) : [];
         },
     };
