@@ -15,6 +15,7 @@ import {
 
 const FORMAT = 'octant-backup';
 const VERSION = 1;
+const WHOLE_ENDING = /\]\s*\}\s*\}\s*$/;
 
 export interface Backup {
     createdAt: string;
@@ -35,8 +36,9 @@ function parsed(text: string): unknown {
     try {
         return JSON.parse(text);
     } catch {
-        const opening = `{"format":"${FORMAT}"`;
-        throw new FileError(text.includes(`"${FORMAT}"`) || opening.startsWith(text) ? 'cutOff' : 'foreign');
+        const isOurs = text.includes(`"${FORMAT}"`) || `{"format":"${FORMAT}"`.startsWith(text);
+        if (!isOurs) throw new FileError('foreign');
+        throw new FileError(WHOLE_ENDING.test(text) ? 'invalid' : 'cutOff');
     }
 }
 

@@ -13,13 +13,13 @@ const NAME_COLUMNS = 23;
 const NAME_AND_DATE_COLUMNS = 35;
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
-const ANY_FIELD = /[a-z]{3}\s+\d\d?,\s*\d|\d:\d\d:\d\d\s[ap]m|\d[nsew]\d\d'/i;
+const ANY_FIELD = /[a-z]{3}\s+\d\d?,\s*\d|\d:\d\d:\d\d\s[ap]m|\d[nsew]\d\d['’]/i;
 const UP_TO_TIME = /^(.*)([\d\s]\d:\d\d:\d\d)\s*([ap]m)?/i;
 const DATE = /([a-z]{3})\s*(\d\d?),\s*(\d{1,4})\s*$/i;
 const ZONE = /^([a-z]{0,4}) ?(?:([+-]) ?(\d\d?):([0-5]\d))?/i;
-const LON = /\d{1,3}[ew]\d\d'\d\d/i;
-const LAT = /\d{1,3}[ns]\d\d'\d\d/i;
-const PLACE = /^.*\d[nsew]\d\d'\d\d ?(.*)/i;
+const LON = /\d{1,3}[ew]\d\d['’]\d\d/i;
+const LAT = /\d{1,3}[ns]\d\d['’]\d\d/i;
+const PLACE = /^.*\d[nsew]\d\d['’]\d\d ?(.*)/i;
 
 /** Without its AM or PM, an hour up to 12 could be either. */
 function readClock(time: string, half = ''): string | undefined {

@@ -34,6 +34,7 @@ describe.each([
         ['indented', text.replace(/^/gm, '\t ')],
         ['with squeezed spaces', text.replace(/ +/g, ' ')],
         ['with no-break spaces', text.replaceAll(' ', '\u00a0')],
+        ['with curly apostrophes', text.replaceAll("'", '’')],
         ['with split accents', text.normalize('NFD')],
     ])('%s', (_, content) => {
         expect(understood(content)).toEqual([{ fields: FIELDS, problems: [] }]);

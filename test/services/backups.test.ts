@@ -77,6 +77,7 @@ test.each([
     ['tooLarge', undefined, () => new Uint8Array(50_000_001)],
     ['tooManyCharts', undefined, () => edited((file) => (file.records.charts = Array(50_001).fill({})))],
     ['newerVersion', undefined, () => edited((file) => (file.version = 2))],
+    ['invalid', undefined, () => backup.replace('48.85', 'NaN')],
     ['invalid', 'notes', () => edited((file) => delete file.records.notes)],
     ['invalid', 'charts[1].lat', () => edited((file) => (file.records.charts[1].lat = 91))],
     ['invalid', 'charts[6]', () => edited(({ records }) => records.charts.push(records.charts[0]))],
