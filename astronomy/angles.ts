@@ -1,6 +1,8 @@
 /** Arithmetic on the circle. */
 
 export const RAD_PER_DEG = Math.PI / 180;
+export const ARCSEC_PER_DEG = 3600;
+export const RAD_PER_ARCSEC = RAD_PER_DEG / ARCSEC_PER_DEG;
 
 /** An angle brought into [0, modulus). */
 export function wrapDeg(deg: number, modulusDeg = 360): number {

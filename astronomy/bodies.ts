@@ -17,6 +17,16 @@ export const TRANS_NEPTUNIANS = [
 export const BODIES = ['sun', 'moon', ...PLANETS, ...TRANS_NEPTUNIANS] as const;
 export type Body = (typeof BODIES)[number];
 
+/** All that has a table of longitudes: the bodies, and three points of the Moon's orbit. */
+export const EPHEMERIS_POINTS = [...BODIES, 'meanNode', 'trueNode', 'blackMoon'] as const;
+export type EphemerisPoint = (typeof EPHEMERIS_POINTS)[number];
+
+/** An apparent geocentric longitude of date, and how fast it changes. */
+export interface Motion {
+    lonDeg: number;
+    speedDegPerDay: number;
+}
+
 /** The 14 bodies whose orbits are looked up. */
 export const SMALL_BODIES = [
     'ceres',

@@ -7,6 +7,9 @@ export const FIRST_YEAR = 1800;
 export const LAST_YEAR = 2200;
 export const MINUTES_PER_DAY = 1440;
 export const SECONDS_PER_DAY = 86_400;
+export const JULIAN_YEAR_DAYS = 365.25;
+/** Noon on 1 January 2000, from which the IAU's formulas count. */
+export const J2000_JD = 2451545;
 
 const UNIX_EPOCH_JD = 2440587.5;
 
@@ -15,6 +18,10 @@ export class DateOutOfRangeError extends RangeError {
         super(`The ephemeris covers ${FIRST_YEAR} to ${LAST_YEAR}`);
         this.name = 'DateOutOfRangeError';
     }
+}
+
+export function centuriesSinceJ2000(jd: number): number {
+    return (jd - J2000_JD) / (100 * JULIAN_YEAR_DAYS);
 }
 
 export function jdFromUnixMs(unixMs: number): number {

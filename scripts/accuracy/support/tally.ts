@@ -1,5 +1,5 @@
 /** Collects what a check finds: the worst error of each quantity, and every item that is wrong, missing or extra. */
-import { distanceDeg } from '@/astronomy/angles';
+import { ARCSEC_PER_DEG, distanceDeg } from '@/astronomy/angles';
 import { SECONDS_PER_DAY } from '@/astronomy/calendar';
 
 /** One limit, or a limit by quantity with a default. */
@@ -34,7 +34,7 @@ export class Tally {
 
     /** Two angles in degrees, held to a limit in arc-seconds. An absent angle fails. */
     angle(quantity: string, actualDeg: number | undefined, expectedDeg: number, arcsec: Limit, where: string): void {
-        this.measure(quantity, distanceDeg((actualDeg ?? NaN) - expectedDeg) * 3600, arcsec, '″', where);
+        this.measure(quantity, distanceDeg((actualDeg ?? NaN) - expectedDeg) * ARCSEC_PER_DEG, arcsec, '″', where);
     }
 
     /** Two ordered lists of Julian days, held to a limit in seconds. A missing or extra moment fails. */
