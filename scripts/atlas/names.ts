@@ -52,7 +52,7 @@ export function packNames([english, french, ...others]: string[]): string {
 }
 
 /** English, French, then every other name that has a key of its own. */
-export function namesOfPlace(place: SourcePlace, { translations }: Sources): string[] {
+export function namesOfPlace(place: SourcePlace, { translations, localNames }: Sources): string[] {
     const { id, name, asciiName, otherNames, population } = place;
     const isLarge = population >= OTHER_NAMES_POPULATION;
     const translated = translations.en.get(id) ?? name;
@@ -63,14 +63,15 @@ export function namesOfPlace(place: SourcePlace, { translations }: Sources): str
     const french = translations.fr.get(id) ?? name;
     const shown = [english, OFFICIAL_TITLE.test(french) ? name : french];
 
+    const localName = localNames.get(place.country)?.get(id) ?? name;
     const spellings = [
-        ...(isLarge ? otherNames.filter((other) => LATIN_NAME.test(other)) : []),
+        ...[...(isLarge ? otherNames : []), localName].filter((other) => LATIN_NAME.test(other)),
         translated,
         asciiName,
         name.replace(ARTICLE, ''),
         name,
     ];
-    // Of two spellings with one key the later stays, and GeoNames lists the accented one later.
+    // Of two spellings with one key the later stays: Roma, and not the Hungarian Róma.
     const others = new Map(spellings.map((spelling) => [keyOf(spelling), spelling]));
     ['', ...shown].forEach((each) => others.delete(keyOf(each)));
     return [...shown, ...others.values()];

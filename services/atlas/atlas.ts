@@ -36,6 +36,8 @@ function zoneOf({ zones, areas, areaOfPlace }: AtlasAsset, place: number): Atlas
     return zones[numberAt(areas.zones, numberAt(areaOfPlace, place))];
 }
 
+const listOnce = (names: string[]): string => [...new Set(names)].filter(Boolean).join(', ');
+
 function describe(asset: AtlasAsset, place: number, lang: Language, matchedSlot?: number): PlaceMatch {
     const names = namesOf(asset, place);
     const town = nameIn(lang, names);
@@ -43,14 +45,19 @@ function describe(asset: AtlasAsset, place: number, lang: Language, matchedSlot?
     const [district, region, country] = [districts, regions, countries].map((column) =>
         nameIn(lang, asset.divisions.names[numberAt(column, numberAt(asset.areaOfPlace, place))].split('|')),
     );
-    const area = [...new Set([district === town ? '' : district, region, country])].filter(Boolean).join(', ');
+    const area = listOnce([district === town ? '' : district, region, country]);
     const matched = matchedSlot === undefined ? town : names[matchedSlot];
     const [timeZone, utcOffsetMinutes] = zoneOf(asset, place);
     return {
         town,
         area,
         otherName: keyOf(town).includes(keyOf(matched)) ? undefined : matched,
-        place: { name: `${town}, ${area}`, ...coordinatesOf(asset, place), timeZone, utcOffsetMinutes },
+        place: {
+            name: listOnce([town, district, region, country]),
+            ...coordinatesOf(asset, place),
+            timeZone,
+            utcOffsetMinutes,
+        },
     };
 }
 

@@ -22,6 +22,8 @@ const MAX_WORDS = 24;
 const MAX_WORDS_WITHOUT_COMMA = 3;
 /** Followed by a region, a shorter name than this must be whole. */
 const SHORTEST_CUT_NAME = 3;
+/** A postcode or a borough, as in `Paris 14e`. When the text matches nothing with it, it is tried without. */
+const NUMBERED_PART = /\d[^\s,]*( arr[a-z]*)?/gi;
 
 /** A former or foreign name ranks a city as a town: Kaliningrad still comes before the village of Königsberg. */
 const otherNameRank = (place: number): number => (place + 50) * 20;
@@ -102,7 +104,8 @@ function queriesOf(text: string): Query[] {
 
 export function findPlaces(asset: AtlasAsset, text: string, lang: Language): Hit[] {
     const hits: Hit[] = [];
-    for (const { name, within } of queriesOf(text)) {
+    const spellings = new Set([text, text.replace(NUMBERED_PART, '')]);
+    for (const { name, within } of [...spellings].flatMap(queriesOf)) {
         for (const key of keysOfTyped(name)) collect(asset, key, within, lang, hits);
         if (hits.length > 0) break;
     }

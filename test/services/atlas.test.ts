@@ -24,6 +24,8 @@ describe('the search', () => {
         ['st. gallen', /Gallen.*Switzerland$/],
         ['Stut', /^Stuttgart/],
         ['Paris', /^Paris, Île-de-France, France$/],
+        ['Paris 14e arrondissement', /^Paris, Île-de-France/],
+        ['69003 Lyon', /^Lyon, Rhône/],
         ['Paris, TX', /^Paris, Texas, United States$/],
         ['paris texas usa', /^Paris, Texas/],
         ['Jackson, MI', /Michigan/],
