@@ -23,10 +23,10 @@ const fixedOffset = ({ utcOffsetMinutes }: Place): ZoneOffset => ({ utcOffsetMin
 
 const unixSecondsOf = (jdUt: number): number => Math.round((jdUt - jdFromUnixMs(0)) * SECONDS_PER_DAY);
 
-/** Local mean time is that of the place's own longitude, on its zone's side of the date line. */
+/** Local mean time is that of the place's own longitude, to the second, on its zone's side of the date line. */
 function offsetSecondsIn({ offsetSeconds, kind }: Period, { lon }: Place): number {
     if (kind !== 'local-mean') return offsetSeconds;
-    const meanSeconds = lon * SECONDS_PER_DEG;
+    const meanSeconds = Math.round(lon * SECONDS_PER_DEG);
     return meanSeconds + SECONDS_PER_DAY * Math.round((offsetSeconds - meanSeconds) / SECONDS_PER_DAY);
 }
 
