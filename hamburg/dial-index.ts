@@ -40,18 +40,20 @@ const DERIVED_FROM: Partial<Record<PointKey, PointKey>> = {
 /** Just over one day's solar arc: an angle advanced to the chart's own date has not moved. */
 const REPEAT_DEG = 0.003;
 
-function takesPart({ key, ring, lonDeg }: DialPoint, points: readonly DialPoint[]): boolean {
-    const origin = DERIVED_FROM[key];
-    if (!origin) return key !== 'southNode';
-    return !points.some(
-        (other) => other.key === origin && other.ring === ring && distanceDeg(other.lonDeg - lonDeg) < REPEAT_DEG,
-    );
-}
-
 /** The school's order; of one point on several rings, the natal one first. */
 export function compareInSchoolOrder(a: Pick<DialPoint, 'key' | 'ring'>, b: Pick<DialPoint, 'key' | 'ring'>): number {
     if (a.key !== b.key || a.ring === b.ring) return RANK_OF[a.key] - RANK_OF[b.key];
     return a.ring === NATAL_RING || (b.ring !== NATAL_RING && a.ring < b.ring) ? -1 : 1;
+}
+
+/** A point that only repeats another would list each of that one's patterns a second time. */
+function takesPart(point: DialPoint, drawn: readonly DialPoint[]): boolean {
+    const { key, ring, lonDeg } = point;
+    const repeats = (isOriginal: (other: DialPoint) => boolean): boolean =>
+        drawn.some((other) => isOriginal(other) && distanceDeg(other.lonDeg - lonDeg) < REPEAT_DEG);
+    if (key === 'vernalPoint') return !repeats((other) => other.key === key && compareInSchoolOrder(other, point) < 0);
+    if (key in DERIVED_FROM) return !repeats((other) => other.key === DERIVED_FROM[key] && other.ring === ring);
+    return key !== 'southNode';
 }
 
 export function indexDial(drawn: readonly DialPoint[], reading: Reading): DialIndex {

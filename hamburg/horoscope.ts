@@ -12,3 +12,7 @@ export const NO_HOUSES: Houses = { fellBackToEqual: false, hamburgCuspsDeg: {} }
 export function oppositeOf(position: Position): Position {
     return { ...position, lonDeg: wrapDeg(position.lonDeg + 180) };
 }
+
+export function mapPositions(positions: Positions, change: (position: Position) => Position): Positions {
+    return Object.fromEntries(Object.entries(positions).map(([key, position]) => [key, position && change(position)]));
+}

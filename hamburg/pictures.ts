@@ -3,7 +3,8 @@ import { signedDeg } from '@/astronomy/angles';
 import { placeOf, type DialIndex } from './dial-index';
 import { midpointDeg } from './dials';
 import { listed, makePattern, type Pattern } from './pattern';
-import type { DialPoint } from './points';
+import { NATAL_RING, type DialPoint } from './points';
+import { DIRECTED_RING } from './solar-arc';
 import { itemsNear, SLACK_DEG } from './sorted-circle';
 
 /** Every two pairs with no common point whose sums are within reach, as a flat list of pair numbers, two a match. */
@@ -51,6 +52,10 @@ function matchSumsOf({ sums, firsts, seconds, points }: DialIndex, reachDeg: num
     return matches;
 }
 
+function isDirectedTo(natal: DialPoint, directed: DialPoint): boolean {
+    return natal.key === directed.key && natal.ring === NATAL_RING && directed.ring === DIRECTED_RING;
+}
+
 /** Two pairs with one sum, ranked. A picture measures the gap between the sums, a symmetry that between their halves. */
 export function findEqualSums(index: DialIndex, kind: 'picture' | 'symmetry', point?: DialPoint): Pattern[] {
     const { points, firsts, seconds, dial } = index;
@@ -65,6 +70,8 @@ export function findEqualSums(index: DialIndex, kind: 'picture' | 'symmetry', po
         const b = points[seconds[earlier]];
         const c = points[firsts[later]];
         const d = points[seconds[later]];
+        // A + directed B = directed A + B at any arc, and so says nothing.
+        if (a.key === c.key && isDirectedTo(a, c) && isDirectedTo(d, b)) continue;
         const orbDeg = signedDeg(a.lonDeg + b.lonDeg - c.lonDeg - d.lonDeg, dial) / sumsPerOrb;
         patterns.push(makePattern(kind, [a, b, c, d], orbDeg, midpointDeg(a.lonDeg, b.lonDeg)));
     }

@@ -62,6 +62,22 @@ test('the South Node and angles that only repeat stay out', () => {
     expect(expectedByChance(index, 'midpoint', southNode)).toBe(0);
 });
 
+test('a Vernal Point that rings share counts once, but a directed one is a point of its own', () => {
+    const rings = [
+        ringOf({ vernalPoint: 0 }, 'transit'),
+        ringOf({ vernalPoint: 33 }, 'directed'),
+        ringOf({ vernalPoint: 0 }),
+    ];
+    expect(indexDial(rings.flat(), NINETY).points.map(({ ring }) => ring)).toEqual(['natal', 'directed']);
+});
+
+test('a picture that any arc would give is not listed', () => {
+    const picturesWith = (ring) =>
+        findPictures(indexDial([...ringOf({ sun: 10, mars: 17 }), ...ringOf({ sun: 43, mars: 50 }, ring)], NINETY));
+    expect(picturesWith('directed')).toEqual([]);
+    expect(picturesWith('transit').map(keysOf)).toEqual(['sun mars sun mars']);
+});
+
 test('results tell when they use a Moon without a time', () => {
     const points = onRing({ sun: { lonDeg: 0 }, moon: { lonDeg: 90, uncertaintyDeg: 7 }, mars: { lonDeg: 180 } });
     const aspects = findAspects(indexDial(points, NINETY));
