@@ -6,8 +6,9 @@ import { J2000_OBLIQUITY_RAD, precessToDate } from '@/astronomy/apparent';
 import { centuriesSinceJ2000 } from '@/astronomy/calendar';
 import { KM_PER_AU } from '@/astronomy/constants';
 import { polynomial } from '@/astronomy/polynomial';
+import type { Track } from '@/astronomy/track';
 import { addScaled, lonDegOf, scale, turnAboutX, turnAboutZ } from '@/astronomy/vectors';
-import { Track, TRACK_END_JD, TRACK_START_JD } from './track';
+import { sampleDaily, stateOn } from './daily-track';
 
 /** Where the theory's ecliptic and equinox lie in the ICRF, from the same paper. */
 const ELP_OBLIQUITY_RAD = 84381.4096 * RAD_PER_ARCSEC;
@@ -33,13 +34,11 @@ export function trackMoon(): Track {
     const { W1, L, B, R } = elpSeries;
     // Arc-seconds for longitude and latitude, kilometres for distance.
     const theory = new Moon({ W1, L: trimmed(L, 0.0001), B: trimmed(B, 0.001), R: trimmed(R, 0.01) } as ElpData);
-    const track = new Track();
-    for (let jdTt = TRACK_START_JD; jdTt <= TRACK_END_JD; jdTt++) {
+    return sampleDaily((jdTt) => {
         const { x, y, z } = theory.positionXYZ(jdTt);
         const icrfKm = turnAboutZ(turnAboutX([x, y, z], ELP_OBLIQUITY_RAD), ELP_EQUINOX_RAD);
-        track.record(jdTt, scale(turnAboutX(icrfKm, -J2000_OBLIQUITY_RAD), 1 / KM_PER_AU));
-    }
-    return track;
+        return scale(turnAboutX(icrfKm, -J2000_OBLIQUITY_RAD), 1 / KM_PER_AU);
+    });
 }
 
 export function meanNodeDeg(jdTt: number): number {
@@ -48,7 +47,7 @@ export function meanNodeDeg(jdTt: number): number {
 
 /** The osculating node: where the plane of the Moon's position and velocity rises through the ecliptic of date. */
 export function trueNodeDeg(moon: Track, jdTt: number): number {
-    const state = moon.stateAt(jdTt);
+    const state = stateOn(moon, jdTt);
     const position = precessToDate(state.position, jdTt);
     const velocity = precessToDate(state.velocity, jdTt);
     return lonDegOf(addScaled(scale(position, velocity[2]), velocity, -position[2]));

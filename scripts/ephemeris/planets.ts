@@ -3,9 +3,10 @@ import { J2000_OBLIQUITY_RAD } from '@/astronomy/apparent';
 import { PLANETS } from '@/astronomy/bodies';
 import { LIGHT_AU_PER_DAY } from '@/astronomy/constants';
 import { integrator, type Force, type SystemState } from '@/astronomy/integrator';
+import { TRACK_END_JD, TRACK_START_JD, type Track } from '@/astronomy/track';
 import { addScaled, dot, norm, subtract, turnAboutX, vectorAt } from '@/astronomy/vectors';
+import { emptyDailyTrack } from './daily-track';
 import type { SolarSystem } from './sources';
-import { Track, TRACK_END_JD, TRACK_START_JD } from './track';
 
 /** The first bodies of the initial conditions. The asteroids follow, and do not pull one another. */
 const MAJOR_BODIES = ['sun', ...PLANETS.slice(0, 2), 'earth', 'moon', ...PLANETS.slice(2)];
@@ -59,7 +60,7 @@ function addRelativity(sunGm: number, { position, velocity }: SystemState, accel
 }
 
 export function integratePlanets({ start, gm }: SolarSystem): PlanetTracks {
-    const tracks = Object.fromEntries(TRACKED.map((name) => [name, new Track()])) as PlanetTracks;
+    const tracks = Object.fromEntries(TRACKED.map((name) => [name, emptyDailyTrack()])) as PlanetTracks;
 
     function record({ jdTt, position }: SystemState): void {
         const fromSun = (body: number) =>

@@ -4,11 +4,12 @@ import { ARCSEC_PER_DEG, RAD_PER_DEG } from '@/astronomy/angles';
 import { apparentVector } from '@/astronomy/apparent';
 import { TRANS_NEPTUNIANS } from '@/astronomy/bodies';
 import { KM_PER_AU } from '@/astronomy/constants';
+import type { Track } from '@/astronomy/track';
 import { addScaled, lonDegOf, norm, ORIGIN, type Vector } from '@/astronomy/vectors';
+import { sampleDaily, stateOn } from './daily-track';
 import type { Quantity } from './fit';
 import { blackMoonDeg, meanNodeDeg, trueNodeDeg } from './moon';
 import type { PlanetTracks } from './planets';
-import { Track, TRACK_END_JD, TRACK_START_JD } from './track';
 import { transNeptunianOrbit } from './trans-neptunians';
 
 const LONGITUDE_ARCSEC = 0.05;
@@ -32,13 +33,12 @@ export function describeTables(
     moon: Track,
     moonShare: number,
 ): Record<string, Quantity | Quantity[]> {
-    const earth = new Track();
-    for (let jdTt = TRACK_START_JD; jdTt <= TRACK_END_JD; jdTt++) {
-        earth.record(jdTt, addScaled(planets.earthAndMoon.positionAt(jdTt), moon.positionAt(jdTt), -moonShare));
-    }
+    const earth = sampleDaily((jdTt) =>
+        addScaled(planets.earthAndMoon.positionAt(jdTt), moon.positionAt(jdTt), -moonShare),
+    );
     const seen = (segmentDays: number, positionAt: (jdTt: number) => Vector) =>
         longitude(segmentDays, LONGITUDE_ARCSEC, (jdTt) =>
-            lonDegOf(apparentVector(positionAt, earth.stateAt(jdTt), jdTt)),
+            lonDegOf(apparentVector(positionAt, stateOn(earth, jdTt), jdTt)),
         );
     const seenMoon = (jdTt: number) => apparentVector(moon.positionAt, { position: ORIGIN, velocity: ORIGIN }, jdTt);
     const latDegOf = (vector: Vector) => Math.asin(vector[2] / norm(vector)) / RAD_PER_DEG;
