@@ -1,0 +1,5 @@
+export * from './emblem';
+export * from './glyphs';
+export * from './metrics';
+export * from './palettes';
+export * from './typography';

@@ -1,0 +1,31 @@
+/** Noto Serif for titles, names and big figures; Manrope for the rest. Nothing is under 11. */
+import type { TextStyle } from 'react-native';
+
+export const font = {
+    serif: 'NotoSerif_400Regular',
+    sans: 'Manrope_400Regular',
+    sansBold: 'Manrope_600SemiBold',
+} as const;
+
+export const typography = {
+    display: { fontFamily: font.serif, fontSize: 38, lineHeight: 46 },
+    title: { fontFamily: font.serif, fontSize: 28, lineHeight: 36 },
+    name: { fontFamily: font.serif, fontSize: 18, lineHeight: 24 },
+    large: { fontFamily: font.sans, fontSize: 18, lineHeight: 26 },
+    body: { fontFamily: font.sans, fontSize: 16, lineHeight: 24 },
+    strong: { fontFamily: font.sansBold, fontSize: 16, lineHeight: 24 },
+    small: { fontFamily: font.sans, fontSize: 14, lineHeight: 20 },
+    label: { fontFamily: font.sansBold, fontSize: 14, lineHeight: 20 },
+    figure: { fontFamily: font.sansBold, fontSize: 14, lineHeight: 20, fontVariant: ['tabular-nums'] },
+    caption: { fontFamily: font.sans, fontSize: 12, lineHeight: 16, fontVariant: ['tabular-nums'] },
+    capitals: {
+        fontFamily: font.sansBold,
+        fontSize: 12,
+        lineHeight: 16,
+        letterSpacing: 1.5,
+        textTransform: 'uppercase',
+    },
+    tiny: { fontFamily: font.sansBold, fontSize: 11, lineHeight: 14 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
