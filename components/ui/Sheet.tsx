@@ -1,0 +1,118 @@
+import {
+    BottomSheetBackdrop,
+    BottomSheetModal,
+    BottomSheetScrollView,
+    type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '@/contexts/palette';
+import { useEscape } from '@/hooks/use-escape';
+import { durationMs, radius, size, space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Inline } from './Layout';
+import { Text } from './Text';
+
+const TALLEST_SHARE = 0.88;
+const MOTION = { duration: durationMs.normal };
+
+interface SheetProps {
+    title: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. Its content is drawn at the app's root, so it sees the app-wide
+ * contexts only. Text boxes belong in a `Dialog` or on a screen, where the keyboard leaves them visible.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
+    const sheet = useRef<BottomSheetModal>(null);
+    useEffect(() => sheet.current?.present(), []);
+    useEscape(onClose);
+    return (
+        <BottomSheetModal
+            ref={sheet}
+            // An unmounted sheet still slides away and reports it; by then another may be open.
+            onDismiss={() => sheet.current && onClose()}
+            stackBehavior="push"
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={MOTION}
+            maxDynamicContentSize={height * TALLEST_SHARE - insets.top}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            style={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
+        >
+            <BottomSheetScrollView>
+                <View
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+                >
+                    <Inline>
+                        <Text role="heading" aria-level={2} variant="title" fill>
+                            {title}
+                        </Text>
+                        <IconButton icon="x" label={t('common.close')} onPress={onClose} raised />
+                    </Inline>
+                    {children}
+                </View>
+            </BottomSheetScrollView>
+        </BottomSheetModal>
+    );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={1}
+            accessibilityLabel={t('common.dismiss')}
+            accessibilityHint={t('common.close')}
+            style={[props.style, styles.scrim]}
+        />
+    );
+}
+
+function Background(): ReactNode {
+    return <View style={useStyles().background} />;
+}
+
+function Handle(): ReactNode {
+    return <View style={useStyles().handle} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+    content: { gap: space.lg, paddingHorizontal: space.xl },
+    scrim: { backgroundColor: palette.scrim },
+    background: {
+        position: 'absolute',
+        inset: 0,
+        borderTopLeftRadius: radius.card,
+        borderTopRightRadius: radius.card,
+        backgroundColor: palette.sheet,
+        pointerEvents: 'none',
+    },
+    handle: {
+        alignSelf: 'center',
+        width: size.touch,
+        height: space.xs,
+        marginVertical: space.md,
+        borderRadius: radius.pill,
+        backgroundColor: palette.edge,
+    },
+}));

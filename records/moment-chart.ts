@@ -1,0 +1,32 @@
+/** Between charts and places. */
+import { clockFromJdUt } from '@/astronomy/calendar';
+import type { Chart } from './chart';
+import { LIMITS } from './limits';
+import type { Place } from './place';
+import { offsetAt } from './zones';
+
+const UNSAVED = { id: 'moment', createdAt: new Date(0).toISOString(), updatedAt: new Date(0).toISOString() };
+
+/** The unsaved chart of an instant, on the clock of a place. */
+export function momentChart(name: string, jdUt: number, place: Place): Chart {
+    const { utcOffsetMinutes } = offsetAt(place, jdUt);
+    return {
+        ...UNSAVED,
+        name: [...name].slice(0, LIMITS.name.max).join(''),
+        kind: 'event',
+        datetimeLocal: clockFromJdUt(jdUt, utcOffsetMinutes),
+        utcOffsetMinutes,
+        timeUnknown: false,
+        placeName: place.name,
+        lat: place.lat,
+        lon: place.lon,
+        timeZone: place.timeZone,
+        offsetTyped: !place.timeZone,
+        houseSystem: 'meridian',
+        memberIds: [],
+    };
+}
+
+export function placeOfChart({ placeName, lat, lon, timeZone, utcOffsetMinutes }: Chart): Place {
+    return { name: placeName, lat, lon, timeZone, utcOffsetMinutes };
+}
