@@ -34,6 +34,11 @@ export function makePattern(kind: PatternKind, points: DialPoint[], orbDeg: numb
     return { id, kind, points, orbDeg, axisDeg };
 }
 
+/** A point alone, as something to select. */
+export function pointPattern(point: DialPoint): Pattern {
+    return makePattern('point', [point], 0, point.lonDeg);
+}
+
 /** Whether a result leans on the Moon of a chart without a time. */
 export function isUncertain({ points }: Pick<Pattern, 'points'>): boolean {
     return points.some((point) => point.uncertaintyDeg !== undefined);

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { DialIndex } from '@/hamburg/dial-index';
+import type { Pattern } from '@/hamburg/pattern';
+import { DIAL_NAMES } from '@/i18n/format';
+import { radius } from '@/theme';
+import { ChordLayer } from './ChordLayer';
+import { glyphNear, type DialModel, type PlacedGlyph } from './dial-model';
+import { DialFace } from './DialFace';
+import type { Pointer } from './pointer';
+import { PointerLayer } from './PointerLayer';
+import { useDialGesture } from './use-dial-gesture';
+
+interface DialProps {
+    model: DialModel;
+    index: DialIndex;
+    pointer: Pointer;
+    selected?: Pattern;
+    /** With no glyph when the tap fell on none. */
+    onTap: (glyph?: PlacedGlyph) => void;
+}
+
+/** A live dial: its face, the chords and the pointer. It owns no state. */
+export function Dial({ model, index, pointer, selected, onTap }: DialProps): ReactNode {
+    const { t } = useTranslation();
+    const { gesture, angleDeg } = useDialGesture(model, pointer, (tap) => onTap(glyphNear(model, tap)));
+    return (
+        <GestureDetector gesture={gesture}>
+            <View
+                accessible
+                collapsable={false}
+                role="img"
+                aria-label={t('dial.drawing', { dial: DIAL_NAMES[model.dial] })}
+                style={[styles.disc, { width: model.side, height: model.side }]}
+            >
+                <View style={styles.layers}>
+                    <DialFace model={model} />
+                    <ChordLayer model={model} index={index} pointer={pointer} selected={selected} />
+                    <PointerLayer model={model} angleDeg={angleDeg} orbDeg={index.orbDeg} crossArms={index.crossArms} />
+                </View>
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    disc: { alignSelf: 'center', borderRadius: radius.pill, overflow: 'hidden' },
+    layers: { pointerEvents: 'none' },
+});
