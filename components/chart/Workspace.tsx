@@ -1,0 +1,45 @@
+import { useRef, type ReactNode } from 'react';
+import { useWindowDimensions, type FlatList } from 'react-native';
+import type { DialRing } from '@/components/dial/dial-model';
+import { indexDial } from '@/hamburg/dial-index';
+import { orbScale } from '@/hamburg/dials';
+import type { Horoscope } from '@/hamburg/horoscope';
+import type { Chart } from '@/records/chart';
+import { size } from '@/theme';
+import { useSelectionState } from './use-selection-state';
+import { SelectionContext, WorkspaceContext, type ViewControl } from './workspace-context';
+import { WorkspaceLayout, type WorkspaceParts } from './WorkspaceLayout';
+
+interface WorkspaceProps extends WorkspaceParts {
+    chart: Chart;
+    horoscope: Horoscope;
+    /** With more than one, the lists keep to what joins different rings. */
+    rings: readonly DialRing[];
+    control: ViewControl;
+}
+
+/** The dial and its sub-tabs, for any chart and any rings. */
+export function Workspace({ chart, horoscope, rings, control, ...parts }: WorkspaceProps): ReactNode {
+    const { dial, orbDeg, crossArms } = control.view;
+    const { width, height } = useWindowDimensions();
+    const wide = width >= size.wide || width > height;
+    const scroller = useRef<FlatList<string>>(null);
+    const points = rings.flatMap((ring) => ring.points);
+    const index = indexDial(points, {
+        dial,
+        orbDeg: orbDeg * orbScale(dial),
+        crossArms,
+        acrossRings: rings.length > 1,
+    });
+    const selection = useSelectionState(index, control.pointer);
+    const showDial = (): void => scroller.current?.scrollToOffset({ offset: 0 });
+    return (
+        <WorkspaceContext
+            value={{ ...control, chart, horoscope, rings, points, index, showDial: wide ? undefined : showDial }}
+        >
+            <SelectionContext value={selection}>
+                <WorkspaceLayout {...parts} wide={wide} scroller={scroller} />
+            </SelectionContext>
+        </WorkspaceContext>
+    );
+}

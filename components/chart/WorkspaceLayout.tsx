@@ -1,0 +1,104 @@
+/** On a phone the dial scrolls away above sticky sub-tabs; in a wide window it stands beside them. */
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Track } from '@/components/ui';
+import { themedStyles } from '@/contexts/palette';
+import { dialSize, space } from '@/theme';
+import { DialDesk } from './DialDesk';
+import type { Panel } from './workspace-context';
+
+const PARTS = ['tabs', 'panel'];
+const STICKY = [1];
+const DIAL_SHARE_OF_HEIGHT = 0.6;
+
+export interface WorkspaceParts {
+    panels: readonly Panel[];
+    /** An unknown key shows the first panel. */
+    panelKey?: string;
+    onPanel: (key: string) => void;
+    /** Above the dial: a headline, a date stepper. */
+    above?: ReactNode;
+}
+
+interface WorkspaceLayoutProps extends WorkspaceParts {
+    wide: boolean;
+    scroller: RefObject<FlatList<string> | null>;
+}
+
+export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroller }: WorkspaceLayoutProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { width, height } = useWindowDimensions();
+    const deskHeight = useRef(0);
+    const scrolled = useRef(0);
+    const panel = panels.find(({ key }) => key === panelKey) ?? panels[0];
+    const room = wide ? Math.min(width / 2 - space.xxl, height * DIAL_SHARE_OF_HEIGHT) : width - space.lg;
+    const side = Math.floor(Math.max(dialSize.smallest, Math.min(dialSize.largest, room)));
+
+    const open = (key: string): void => {
+        if (scrolled.current > deskHeight.current)
+            scroller.current?.scrollToOffset({ offset: deskHeight.current, animated: false });
+        onPanel(key);
+    };
+    const desk = (
+        <View style={styles.desk}>
+            {above}
+            <DialDesk side={side} />
+        </View>
+    );
+    const tabs = (
+        <View style={styles.tabs}>
+            <Track
+                label={t('chart.subTabs')}
+                options={panels.map(({ key, labelKey }) => ({ value: key, label: t(labelKey) }))}
+                value={panel.key}
+                onChange={open}
+            />
+        </View>
+    );
+    // A panel's own `List` nests in this one, and so scrolls with the dial yet draws only the rows in view.
+    const content = (
+        <View
+            role="tabpanel"
+            aria-label={t(panel.labelKey)}
+            style={[styles.panel, !wide && { minHeight: height * DIAL_SHARE_OF_HEIGHT }]}
+        >
+            <panel.Component />
+        </View>
+    );
+    return (
+        <View style={styles.columns}>
+            {wide && (
+                <ScrollView keyboardShouldPersistTaps="handled" style={[styles.side, { width: side + space.xxl }]}>
+                    {desk}
+                </ScrollView>
+            )}
+            <FlatList
+                ref={scroller}
+                data={PARTS}
+                keyExtractor={String}
+                renderItem={({ item }) => (item === 'tabs' ? tabs : content)}
+                ListHeaderComponent={
+                    <View onLayout={({ nativeEvent }) => (deskHeight.current = nativeEvent.layout.height)}>
+                        {!wide && desk}
+                    </View>
+                }
+                stickyHeaderIndices={STICKY}
+                removeClippedSubviews={false}
+                keyboardShouldPersistTaps="handled"
+                onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+                style={styles.main}
+            />
+        </View>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    columns: { flex: 1, flexDirection: 'row' },
+    side: { flexGrow: 0, flexShrink: 0 },
+    main: { flex: 1 },
+    desk: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+    tabs: { paddingHorizontal: space.lg, paddingBottom: space.sm, backgroundColor: palette.page },
+    panel: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
+}));

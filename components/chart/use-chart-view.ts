@@ -1,0 +1,44 @@
+/** A chart's dial, orb, points and pointer. A change shows at once and, for a saved chart, is then stored. */
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { usePointer } from '@/components/dial/pointer';
+import { useSettings } from '@/contexts/settings';
+import { useStores } from '@/contexts/stores';
+import { useWrite } from '@/hooks/use-write';
+import { BASE_POINTS } from '@/hamburg/points';
+import type { ChartView, ViewControl } from './workspace-context';
+
+export function useChartView(chartId: string): ViewControl {
+    const { charts, chartSettings } = useStores();
+    const { defaultDial, defaultOrb, defaultOptional } = useSettings();
+    const write = useWrite();
+    const [own, setOwn] = useState<Partial<ChartView> | undefined>(() => chartSettings.get(chartId));
+    const pointer = usePointer(chartSettings.get(chartId)?.pointerDeg ?? 0);
+    const enabledPoints = [...BASE_POINTS, ...defaultOptional];
+    const view: ChartView = { dial: defaultDial, orbDeg: defaultOrb, enabledPoints, crossArms: false, ...own };
+
+    const store = (next: ChartView): void => {
+        if (charts.get(chartId)) void write(chartSettings.save({ ...next, chartId, pointerDeg: pointer.get() }));
+    };
+    const onPointerRest = useEffectEvent(() => store(view));
+    useEffect(() => pointer.subscribe(({ dragging }) => dragging || onPointerRest()), [pointer]);
+
+    // A screen in front of this one may have changed the same chart's view.
+    useFocusEffect(
+        useCallback(() => {
+            const stored = chartSettings.get(chartId);
+            if (!stored) return;
+            setOwn(stored);
+            if (stored.pointerDeg !== pointer.get()) pointer.turnTo(stored.pointerDeg);
+        }, [chartSettings, chartId, pointer]),
+    );
+
+    return {
+        view,
+        pointer,
+        changeView(changes) {
+            setOwn({ ...own, ...changes });
+            store({ ...view, ...changes });
+        },
+    };
+}

@@ -1,0 +1,51 @@
+/** The root of every route: it opens what the app needs, then shows the stack of screens. */
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastHost } from '@/components/ui';
+import { usePalette } from '@/contexts/palette';
+import { SettingsContext } from '@/contexts/settings';
+import { StoresContext } from '@/contexts/stores';
+import { FONT_FILES } from '@/theme/font-files';
+import { DeadEnd } from './DeadEnd';
+import { Look } from './Look';
+import { useStartup } from './use-startup';
+
+void preventAutoHideAsync();
+
+export function AppShell(): ReactNode {
+    const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    const { settings, stores, obstacle, retry } = useStartup();
+    const ready = Boolean((fontsLoaded || fontError) && ((settings && stores) || obstacle));
+    useEffect(() => {
+        if (ready) hide();
+    }, [ready]);
+
+    return (
+        <Look settings={settings}>
+            {ready && settings && stores ? (
+                <GestureHandlerRootView>
+                    <SettingsContext value={settings}>
+                        <StoresContext value={stores}>
+                            <ToastHost>
+                                <BottomSheetModalProvider>
+                                    <Screens />
+                                </BottomSheetModalProvider>
+                            </ToastHost>
+                        </StoresContext>
+                    </SettingsContext>
+                </GestureHandlerRootView>
+            ) : (
+                ready &&
+                obstacle && <DeadEnd reason={obstacle} onRetry={obstacle === 'unreadable' ? retry : undefined} />
+            )}
+        </Look>
+    );
+}
+
+function Screens(): ReactNode {
+    return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }} />;
+}

@@ -1,0 +1,5 @@
+import { exportWeb } from '@/scripts/web-build';
+
+export default function build() {
+    exportWeb('dev');
+}

@@ -1,0 +1,95 @@
+import { button, expect, field, screenshot, shown, tab, test } from './fixtures';
+import { momentAddress } from './sample-charts';
+
+const dial = (page) => page.getByRole('img', { name: /dial\./ });
+
+async function spotAt(page, angleDeg) {
+    const { x, y, width } = await dial(page).boundingBox();
+    const angle = (angleDeg * Math.PI) / 180;
+    return [x + width * (0.5 - 0.45 * Math.sin(angle)), y + width * (0.5 - 0.45 * Math.cos(angle))];
+}
+
+async function tapGlyph(page, key) {
+    const { x, y, width, height } = await page.getByTestId(`natal:${key}`).boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+test.beforeEach(({ page }) => page.goto(momentAddress()));
+
+test('a drag turns the pointer and the readout follows', async ({ page }) => {
+    await expect(field(page, 'Pointer')).toHaveValue('0°00′00″');
+    await screenshot(page, 'dial-90');
+    await page.mouse.move(...(await spotAt(page, 0)));
+    await page.mouse.down();
+    for (let angleDeg = 5; angleDeg <= 90; angleDeg += 5) await page.mouse.move(...(await spotAt(page, angleDeg)));
+    await expect(field(page, 'Pointer')).not.toHaveValue('0°00′00″');
+    await page.mouse.up();
+    await expect(field(page, 'Pointer')).toHaveValue(/^22°(29|30)′/);
+});
+
+test('the pointer is typed, nudged, stepped and snapped to a glyph', async ({ page }) => {
+    await field(page, 'Pointer').fill('12,5');
+    await page.keyboard.press('Enter');
+    await button(page, 'Forward one minute of arc').click();
+    await expect(field(page, 'Pointer')).toHaveValue('12°31′00″');
+    await field(page, 'Pointer').fill('north');
+    await page.keyboard.press('Enter');
+    await expect(shown(page, 'Type a degree from 0 to 360')).toBeVisible();
+
+    await tapGlyph(page, 'sun');
+    await expect(field(page, 'Pointer')).toHaveValue('84°08′58″');
+    await expect(page.getByRole('tooltip')).toContainText('24°08′58″ Gemini');
+    await screenshot(page, 'dial-tooltip');
+    await button(page, 'Details').click();
+    await expect(page.getByRole('dialog')).toContainText('84.149');
+    await screenshot(page, 'dial-details');
+    await button(page, 'Close').click();
+
+    await button(page, 'Next axis').click();
+    await expect(field(page, 'Pointer')).not.toHaveValue('84°08′58″');
+    await button(page, 'Previous axis').click();
+    await expect(field(page, 'Pointer')).toHaveValue('84°08′58″');
+});
+
+test('each dial has its own orb, and keeps the pointer on its point', async ({ page }) => {
+    await tapGlyph(page, 'sun');
+    await button(page, 'Close').click();
+    for (const [name, position, orb] of [
+        ['360°', '84°08′58″', '1°'],
+        ['22°30′', '16°38′58″', '15′'],
+        ['5°37′', '5°23′58″', '3′45″'],
+        ['1°24′', '1°10′51″', '56″'],
+    ]) {
+        await tab(page, name).click();
+        await expect(field(page, 'Pointer')).toHaveValue(position);
+        await expect(button(page, `Orb ${orb}`)).toBeVisible();
+        await screenshot(page, `dial-${parseInt(name)}`);
+    }
+    await expect(shown(page, 'One minute of clock time moves the MC')).toBeVisible();
+    await button(page, 'Orb 56″').click();
+    await field(page, 'Orb on the 1°24′ dial').fill('1');
+    await button(page, 'Apply').click();
+    await expect(shown(page, 'Type an orb from 6″ to 4′41″.')).toBeVisible();
+    await screenshot(page, 'dial-orb');
+    await field(page, 'Orb on the 1°24′ dial').fill('30"');
+    await button(page, 'Apply').click();
+    await tab(page, '90°').click();
+    await expect(button(page, 'Orb 32′')).toBeVisible();
+});
+
+test('points are turned on and off, and the table is copied', async ({ page }) => {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await button(page, 'Points').click();
+    await page.getByRole('checkbox', { name: 'Mars' }).click();
+    await screenshot(page, 'dial-points');
+    await page.getByRole('checkbox', { name: 'Vertex' }).click();
+    await page.keyboard.press('Escape');
+    await expect(page.getByTestId('natal:mars')).toHaveCount(0);
+    await expect(page.getByTestId('natal:vertex')).toHaveCount(1);
+    await screenshot(page, 'dial-day');
+    await button(page, 'Copy the table').click();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Sun\t24°08′58″ Gemini\t84.149');
+    await screenshot(page, 'dial-positions');
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await screenshot(page, 'dial-wide');
+});
