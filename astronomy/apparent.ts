@@ -11,7 +11,7 @@ import { addScaled, norm, subtract, turnAboutX, turnAboutZ, type StateVector, ty
 /** JPL's ecliptic is the ICRF's equator tilted by the IAU 1976 obliquity. */
 export const J2000_OBLIQUITY_RAD = 84381.448 * RAD_PER_ARCSEC;
 
-/** IAU 2006 precession with frame bias, as Fukushima-Williams angles: IERS Conventions (2010), equation 5.40. */
+/** IAU 2006 precession with frame bias, as Fukushima-Williams angles by Julian century. */
 const GAMMA_ARCSEC = [-0.052928, 10.556378, 0.4932044, -0.00031238, -2.788e-6];
 const PHI_ARCSEC = [84381.412819, -46.811016, 0.0511268, 0.00053289, -4.4e-7];
 const PSI_ARCSEC = [-0.041775, 5038.481484, 1.5584175, -0.00018522, -2.6452e-5];

@@ -5,11 +5,11 @@ import { polynomial } from './polynomial';
 import { lazySeries } from './series';
 import { jdTtFromUt } from './time';
 
-/** IAU 2006, by Julian century: IERS Conventions (2010), equations 5.40 and 5.32. */
+/** From the IAU 2006 precession, by Julian century. */
 const MEAN_OBLIQUITY_ARCSEC = [84381.406, -46.836769, -0.0001831, 0.0020034, -5.76e-7];
 const PRECESSION_IN_RIGHT_ASCENSION_ARCSEC = [0.014506, 4612.156534, 1.3915817, -4.4e-7, -2.9956e-5];
 
-/** The Earth rotation angle in turns, and what it gains each day on one turn: the same, equation 5.15. */
+/** The IAU 2000 Earth rotation angle in turns, and what it gains each day on one turn. */
 const ROTATION_AT_J2000 = 0.779057273264;
 const ROTATION_GAIN_PER_DAY = 0.00273781191135448;
 

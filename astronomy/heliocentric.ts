@@ -16,7 +16,7 @@ function tabulatedOrbit(load: () => PackedSeries[]): Orbit {
 
 export const EARTH_ORBIT = tabulatedOrbit(() => require('@/assets/ephemeris/orbit-earth.json'));
 
-/** Each with its moons. `gm` is in au³/day², from DE430 (Folkner and others, 2014, table 8). */
+/** Each with its moons. `gm` is in au³/day², from JPL's DE430. */
 export const PULLING_PLANETS: readonly { gm: number; orbit: Orbit }[] = [
     { gm: 4.91248045e-11, orbit: tabulatedOrbit(() => require('@/assets/ephemeris/orbit-mercury.json')) },
     { gm: 7.243452333e-10, orbit: tabulatedOrbit(() => require('@/assets/ephemeris/orbit-venus.json')) },

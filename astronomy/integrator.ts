@@ -12,7 +12,7 @@ export type Force = (state: SystemState, acceleration: Float64Array) => void;
 
 const ORDER = 10;
 
-/** Weights of backward differences: Hairer, Nørsett and Wanner, Solving Ordinary Differential Equations I, III.1, III.10. */
+/** Weights of the acceleration's backward differences: Adams and Bashforth's, and from them Störmer's. */
 const ADAMS: number[] = [];
 for (let k = 0; k <= ORDER; k++) ADAMS.push(ADAMS.reduce((rest, weight, j) => rest - weight / (k + 1 - j), 1));
 const STRIDE_WEIGHTS = Float64Array.from({ length: ORDER }, (_, k) => (1 - k) * (ADAMS[k] - (ADAMS[k - 1] ?? 0)));

@@ -4,7 +4,7 @@ import { SECONDS_PER_DAY } from './calendar';
 import { longitudeDeg } from './ephemeris';
 import { findRoot } from './roots';
 
-/** Meeus, Astronomical Algorithms, second edition, equation 49.1. */
+/** The mean phases of Meeus's Astronomical Algorithms. */
 const MEAN_NEW_MOON_JD = 2451550.09766;
 const HALF_MONTH_DAYS = 29.530588861 / 2;
 

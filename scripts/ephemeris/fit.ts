@@ -13,7 +13,7 @@ export interface Quantity {
 /** Rounding to a tenth of the tolerance uses up about half of it, at worst; dropped terms take the rest. */
 const UNITS_PER_TOLERANCE = 10;
 
-/** Half as many again as the longest series, so that the error also shows between a fit's own nodes. */
+/** Half as many again as the longest series, so that the samples show a fit's error as well as make it. */
 const NODES = 56;
 const NODE_ANGLES = Array.from({ length: NODES }, (_, node) => (Math.PI * (node + 0.5)) / NODES);
 const BASIS = NODE_ANGLES.map((_, degree) =>

@@ -10,11 +10,11 @@ import type { Track } from '@/astronomy/track';
 import { addScaled, lonDegOf, scale, turnAboutX, turnAboutZ } from '@/astronomy/vectors';
 import { sampleDaily, stateOn } from './daily-track';
 
-/** Where the theory's ecliptic and equinox lie in the ICRF, from the same paper. */
+/** Where the theory's ecliptic and equinox lie in the ICRF. */
 const ELP_OBLIQUITY_RAD = 84381.4096 * RAD_PER_ARCSEC;
 const ELP_EQUINOX_RAD = -0.05028 * RAD_PER_ARCSEC;
 
-/** By Julian century: Meeus, Astronomical Algorithms, second edition, chapter 47. */
+/** By Julian century, from Meeus's Astronomical Algorithms. */
 const MEAN_NODE_DEG = [125.0445479, -1934.1362891, 0.0020754, 1 / 467_441, -1 / 60_616_000];
 const MEAN_PERIGEE_DEG = [83.3532465, 4069.0137287, -0.01032, -1 / 80_053, 1 / 18_999_000];
 /** The mean inclination of the Moon's orbit, from the Astronomical Almanac. */

@@ -46,7 +46,7 @@ function addNewtonianPull(gm: Float64Array, position: Float64Array, acceleration
     }
 }
 
-/** The Sun's Schwarzschild term: IERS Conventions (2010), equation 10.12. */
+/** The Sun's Schwarzschild term, to first post-Newtonian order. */
 function addRelativity(sunGm: number, { position, velocity }: SystemState, acceleration: Float64Array): void {
     for (let index = 3; index < 3 * MAJOR_BODIES.length; index += 3) {
         const r = subtract(vectorAt(position, index), vectorAt(position, 0));

@@ -33,7 +33,7 @@ export function checkedTopics(): string[] {
 
 export async function checkTopic(folder: string, topic: string): Promise<Tally> {
     if (!checkedTopics().includes(topic)) throw new Error(`No check for the topic "${topic}"`);
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest has no dynamic import.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Only the chosen checks are loaded.
     const { check }: { check: Check<unknown> } = require(path.join(CHECKS_FOLDER, `${topic}.ts`));
     const tally = new Tally();
     await check(readReference(folder, topic), tally, folder);
