@@ -5,8 +5,8 @@ import { POINT_CODES } from './point-codes';
 import { accept, refuse, tidy, type Reading } from './reading';
 
 /** Each ring that a term can name, with its letters; `r` is for radix. */
-const RING_CODES = { [NATAL_RING]: ['n', 'r'], directed: ['d'], progressed: ['p'], transit: ['t'] };
-type NamedRing = keyof typeof RING_CODES;
+export const RING_CODES = { [NATAL_RING]: ['n', 'r'], directed: ['d'], progressed: ['p'], transit: ['t'] };
+export type NamedRing = keyof typeof RING_CODES;
 
 /** What one language calls the points and, if it is to read them too, the rings. */
 export type Names = Partial<Record<PointKey | NamedRing, string>>;
@@ -22,7 +22,7 @@ export type FormulaReading = Reading<TypedFormula> | { ok: false; problem: 'unkn
 
 interface Vocabulary {
     points: Map<string, PointKey>;
-    rings: Map<string, NamedRing>;
+    rings: Map<string, string>;
 }
 
 const compact = (text: string): string => tidy(text).replace(/[\s.,:'’()[\]-]/g, '');
@@ -91,9 +91,15 @@ export function readPoint(text: string, languages: readonly Names[]): PointKey |
     return vocabularyOf(languages).points.get(compact(text));
 }
 
-export function readFormula(text: string, languages: readonly Names[]): FormulaReading {
+/** `marked` adds rings that go by a mark of their own, such as the members of an overlay. */
+export function readFormula(
+    text: string,
+    languages: readonly Names[],
+    marked: readonly { id: string; mark?: string }[] = [],
+): FormulaReading {
     if (text.trim() === '') return refuse('empty');
     const vocabulary = vocabularyOf(languages);
+    for (const { id, mark } of marked) if (mark) vocabulary.rings.set(compact(mark), id);
     // Names stand at the even places, and the operators between them.
     const pieces = text.replace(/\W/g, (mark) => (tidy(mark) === '-' ? '-' : mark)).split(/([-+/=])/);
     const terms: Term[] = [];
