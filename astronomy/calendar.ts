@@ -54,3 +54,8 @@ export function addMonths(isoDate: string, months: number): string {
     const moved = new Date(Date.UTC(year, month - 1 + months, Math.min(day, daysInMonth(year, month + months))));
     return moved.toISOString().slice(0, 10) + isoDate.slice(10);
 }
+
+/** The same time, if there is one, some whole days on. */
+export function addDays(isoDate: string, days: number): string {
+    return clockFromJdUt(jdUtFromClock(`${isoDate.slice(0, 10)}T00:00:00`) + days).slice(0, 10) + isoDate.slice(10);
+}
