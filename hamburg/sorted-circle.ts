@@ -35,7 +35,7 @@ export function sortCircle(anglesDeg: Float64Array, modulusDeg: number): SortedC
 }
 
 /** The first slot at or after an angle of the circle; one past the last slot when there is none. */
-function slotFrom({ anglesDeg }: SortedCircle, fromDeg: number): number {
+export function slotFrom({ anglesDeg }: SortedCircle, fromDeg: number): number {
     let low = 0;
     let high = anglesDeg.length;
     while (low < high) {

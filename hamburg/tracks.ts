@@ -26,7 +26,7 @@ export interface CastOptions {
 /** A point's longitude in degrees, by the Julian day in UT. */
 export type Track = (jdUt: number) => number;
 
-const ANGLES = {
+export const ANGLES = {
     midheaven: { rule: midheavenDeg, variant: 'plain' },
     ascendant: { rule: ascendantDeg, variant: 'plain' },
     vertex: { rule: vertexDeg, variant: 'plain' },
@@ -58,7 +58,7 @@ function angleTrack(key: Angle, place: Coordinates, { localPlace = place, brummu
     return (jdUt) => wrapDeg(turning(jdUt) + solarArcDeg(jdUt, asOfJdUt));
 }
 
-function tabledAs(key: Exclude<CastPoint, Angle | 'vernalPoint'>, { trueNode }: CastOptions): EphemerisPoint {
+export function tabledAs(key: Exclude<CastPoint, Angle | 'vernalPoint'>, { trueNode }: CastOptions): EphemerisPoint {
     if (key !== 'node' && key !== 'southNode') return key;
     return trueNode ? 'trueNode' : 'meanNode';
 }
