@@ -1,5 +1,6 @@
 /** Coordinates and offsets as text that is the same in every language, and that the readers read back. */
 import { formatAngle } from '@/hamburg/degrees';
+import type { Place } from './place';
 
 /** Kept to a thousandth of a second, which holds five decimals of a degree exactly. Empty seconds are left out. */
 function writeCoordinate(deg: number, positive: string, negative: string): string {
@@ -25,4 +26,9 @@ export function writeOffset(utcOffsetMinutes: number): string {
     const seconds = Math.round(Math.abs(utcOffsetMinutes) * 60);
     const clock = new Date(seconds * 1000).toISOString().slice(11, 19);
     return `UTC${utcOffsetMinutes < 0 && seconds > 0 ? '−' : '+'}${clock.replace(/^0|(:00)+$/g, '')}`;
+}
+
+/** A place's name or, without one, its coordinates. */
+export function writePlace({ name, lat, lon }: Pick<Place, 'name' | 'lat' | 'lon'>): string {
+    return name || `${writeLatitude(lat)} ${writeLongitude(lon)}`;
 }

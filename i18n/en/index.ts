@@ -1,7 +1,10 @@
 export { default as chart } from './chart.json';
+export { default as charts } from './charts.json';
 export { default as common } from './common.json';
 export { default as dial } from './dial.json';
+export { default as form } from './form.json';
 export { default as formula } from './formula.json';
 export { default as names } from './names.json';
+export { default as places } from './places.json';
 export { default as reading } from './reading.json';
 export { default as shell } from './shell.json';

@@ -1,0 +1,43 @@
+/** Asks before a form with unsaved changes is left, by the back arrow, a swipe or Android's back button. */
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/components/ui';
+
+interface DiscardGuard {
+    /** Render it anywhere in the screen. */
+    question: ReactNode;
+    /** Call it once the form is saved, before navigating away. */
+    release: () => void;
+}
+
+export function useDiscardGuard(unsaved: boolean): DiscardGuard {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const released = useRef(false);
+    const [leaving, setLeaving] = useState<NavigationAction>();
+    usePreventRemove(unsaved, ({ data: { action } }) => {
+        if (released.current) navigation.dispatch(action);
+        else setLeaving(action);
+    });
+    return {
+        release() {
+            released.current = true;
+        },
+        question: leaving && (
+            <Dialog
+                title={t('form.discard.title')}
+                text={t('form.discard.text')}
+                confirmLabel={t('form.discard.confirm')}
+                cancelLabel={t('form.discard.cancel')}
+                danger
+                onConfirm={() => {
+                    setLeaving(undefined);
+                    navigation.dispatch(leaving);
+                }}
+                onCancel={() => setLeaving(undefined)}
+            />
+        ),
+    };
+}
