@@ -9,6 +9,7 @@ import { ToastHost } from '@/components/ui';
 import { usePalette } from '@/contexts/palette';
 import { SettingsContext } from '@/contexts/settings';
 import { StoresContext } from '@/contexts/stores';
+import { useDictionaryPrefetch } from '@/hooks/use-dictionary';
 import { FONT_FILES } from '@/theme/font-files';
 import { DeadEnd } from './DeadEnd';
 import { Look } from './Look';
@@ -47,5 +48,6 @@ export function AppShell(): ReactNode {
 }
 
 function Screens(): ReactNode {
+    useDictionaryPrefetch();
     return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }} />;
 }

@@ -2,6 +2,7 @@ export { default as chart } from './chart.json';
 export { default as charts } from './charts.json';
 export { default as common } from './common.json';
 export { default as dial } from './dial.json';
+export { default as dictionary } from './dictionary.json';
 export { default as form } from './form.json';
 export { default as formula } from './formula.json';
 export { default as names } from './names.json';
