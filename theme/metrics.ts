@@ -21,6 +21,7 @@ export const size = {
     tabBar: 64,
     emblem: 120,
     textArea: 140,
+    rowLabel: 112,
     narrowField: 150,
     dialog: 420,
     /** The widest that a column of text or a sheet grows. */

@@ -1,8 +1,9 @@
 /** The tools that an open chart leads to, in the order of their sheet. */
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
+import { customCopyHref, editHref } from '@/components/editor/editor-links';
 import type { IconName } from '@/components/ui';
-import type { Chart } from '@/records/chart';
+import { isInvalidGroup, type Chart } from '@/records/chart';
 
 interface ChartTool {
     icon: IconName;
@@ -12,4 +13,13 @@ interface ChartTool {
     href: (chart: Chart) => Href;
 }
 
-export const CHART_TOOLS: readonly ChartTool[] = [];
+export const CHART_TOOLS: readonly ChartTool[] = [
+    { icon: 'edit-2', labelKey: 'chart.edit', offered: (_, saved) => saved, href: editHref },
+    {
+        icon: 'edit',
+        labelKey: 'editor.customCopy',
+        detailKey: 'editor.customCopyDetail',
+        offered: (chart, saved) => saved && chart.groupMode !== 'overlay' && !isInvalidGroup(chart),
+        href: customCopyHref,
+    },
+];

@@ -14,6 +14,8 @@ export interface TypedPlace {
     value: Spot | undefined;
     typeName: (name: string) => void;
     pick: (spot: Spot) => void;
+    /** Gives typed coordinates a zone, until they are changed. */
+    adoptZone: (timeZone: string | undefined) => void;
     check: () => Spot | undefined;
 }
 
@@ -65,6 +67,7 @@ export function usePlaceFields(initial?: Spot): TypedPlace {
             lat.set(spot.lat);
             lon.set(spot.lon);
         },
+        adoptZone: setTimeZone,
         check() {
             lat.check();
             lon.check();

@@ -3,6 +3,7 @@ export { default as charts } from './charts.json';
 export { default as common } from './common.json';
 export { default as dial } from './dial.json';
 export { default as dictionary } from './dictionary.json';
+export { default as editor } from './editor.json';
 export { default as form } from './form.json';
 export { default as formula } from './formula.json';
 export { default as names } from './names.json';

@@ -1,0 +1,113 @@
+import { useNavigation, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HOUSE_SYSTEMS } from '@/astronomy/bodies';
+import { chartHref } from '@/components/chart/chart-links';
+import { useChartView } from '@/components/chart/use-chart-view';
+import { MomentFields } from '@/components/form/MomentFields';
+import { useDiscardGuard } from '@/components/form/use-discard-guard';
+import { Button, Choice, Field, Screen, Text } from '@/components/ui';
+import { useServices } from '@/contexts/services';
+import { useStores } from '@/contexts/stores';
+import { POINTS } from '@/hamburg/points';
+import { useWrite } from '@/hooks/use-write';
+import type { Chart, ChartKind } from '@/records/chart';
+import { LIMITS } from '@/records/limits';
+import { PositionFields } from './PositionFields';
+import { useChartForm } from './use-chart-form';
+
+const KINDS: readonly ChartKind[] = ['natal', 'event', 'custom'];
+
+interface ChartFormProps {
+    /** The chart to change. */
+    stored?: Chart;
+    /** What a new chart starts from. */
+    template?: Chart;
+}
+
+export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
+    const { t } = useTranslation();
+    const router = useRouter();
+    const navigation = useNavigation();
+    const { newId } = useServices();
+    const { charts } = useStores();
+    const write = useWrite();
+    const [id] = useState(() => stored?.id ?? newId());
+    const { view, changeView } = useChartView(id);
+    const form = useChartForm(stored ?? template);
+    const guard = useDiscardGuard(form.edited);
+    const [saving, setSaving] = useState(false);
+    const { submitted } = form.moment;
+    const custom = form.kind === 'custom';
+
+    const showNewPoints = ({ customPositions = {} }: Chart): void => {
+        const isNew = (key: string): boolean => key in customPositions && !(key in (stored?.customPositions ?? {}));
+        const enabledPoints = POINTS.filter((key) => view.enabledPoints.includes(key) || isNew(key));
+        if (enabledPoints.length > view.enabledPoints.length) changeView({ enabledPoints });
+    };
+    const open = (saved: Chart): void => {
+        showNewPoints(saved);
+        guard.release();
+        const cameFromChart = stored && navigation.getState()?.routes.at(-2)?.name.startsWith('chart/');
+        if (cameFromChart) router.back();
+        else router.replace(chartHref(id));
+    };
+    const save = async (): Promise<void> => {
+        form.moment.check();
+        if (!form.value) return;
+        setSaving(true);
+        if (!(await write(charts.save({ ...form.value, id }), open))) setSaving(false);
+    };
+    return (
+        <Screen
+            title={t(stored ? 'chart.edit' : 'editor.new')}
+            help={t('editor.help', { returnObjects: true })}
+            footer={
+                <>
+                    {submitted && !form.value && (
+                        <Text role="alert" variant="small" tone="error" centred>
+                            {t(custom && form.positions.blank ? 'editor.positions.blank' : 'form.incomplete')}
+                        </Text>
+                    )}
+                    <Button label={t('common.save')} onPress={save} disabled={saving} />
+                </>
+            }
+        >
+            {KINDS.includes(form.kind) && (
+                <Choice
+                    label={t('editor.kind')}
+                    bare
+                    options={KINDS.map((kind) => ({ value: kind, label: t(`names.kind.${kind}`) }))}
+                    value={form.kind}
+                    onChange={(kind) => form.change({ kind })}
+                />
+            )}
+            <Field
+                label={t('editor.name.label')}
+                autoCapitalize="words"
+                autoComplete="off"
+                value={form.name}
+                onChangeText={(name) => form.change({ name })}
+                error={
+                    form.nameProblem === 'tooLong'
+                        ? t('editor.name.tooLong', LIMITS.name)
+                        : submitted && form.nameProblem
+                          ? t('editor.name.missing')
+                          : undefined
+                }
+            />
+            {custom ? (
+                <PositionFields positions={form.positions} submitted={submitted} />
+            ) : (
+                <MomentFields moment={form.moment} />
+            )}
+            <Choice
+                label={t('editor.houseSystem')}
+                options={HOUSE_SYSTEMS.map((system) => ({ value: system, label: t(`names.houseSystem.${system}`) }))}
+                value={form.houseSystem}
+                onChange={(houseSystem) => form.change({ houseSystem })}
+            />
+            {guard.question}
+        </Screen>
+    );
+}

@@ -1,0 +1,11 @@
+import type { Href } from 'expo-router';
+import type { Chart } from '@/records/chart';
+
+export function editHref({ id }: Chart): Href {
+    return { pathname: '/editor', params: { id } };
+}
+
+/** Starts a custom chart from this one's positions. */
+export function customCopyHref({ id }: Chart): Href {
+    return { pathname: '/editor', params: { copyOf: id } };
+}
