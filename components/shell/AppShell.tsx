@@ -3,12 +3,15 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '@/components/ui';
+import { OrbitsContext } from '@/contexts/orbits';
 import { usePalette } from '@/contexts/palette';
+import { useServices } from '@/contexts/services';
 import { SettingsContext } from '@/contexts/settings';
-import { StoresContext } from '@/contexts/stores';
+import { StoresContext, useStores } from '@/contexts/stores';
+import { createOrbitLibrary } from '@/services/orbit-library';
 import { useDictionaryPrefetch } from '@/hooks/use-dictionary';
 import { FONT_FILES } from '@/theme/font-files';
 import { DeadEnd } from './DeadEnd';
@@ -49,5 +52,13 @@ export function AppShell(): ReactNode {
 
 function Screens(): ReactNode {
     useDictionaryPrefetch();
-    return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }} />;
+    const services = useServices();
+    const { smallBodyCache } = useStores();
+    const { page } = usePalette();
+    const [orbitLibrary] = useState(() => createOrbitLibrary(services, smallBodyCache));
+    return (
+        <OrbitsContext value={orbitLibrary}>
+            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+        </OrbitsContext>
+    );
 }
