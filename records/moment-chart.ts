@@ -7,12 +7,17 @@ import { offsetAt } from './zones';
 
 const UNSAVED = { id: 'moment', createdAt: new Date(0).toISOString(), updatedAt: new Date(0).toISOString() };
 
+/** A name that the app made up, cut to what a chart can hold. */
+export function fittedName(name: string): string {
+    return [...name].slice(0, LIMITS.name.max).join('');
+}
+
 /** The unsaved chart of an instant, on the clock of a place. */
 export function momentChart(name: string, jdUt: number, place: Place): Chart {
     const { utcOffsetMinutes } = offsetAt(place, jdUt);
     return {
         ...UNSAVED,
-        name: [...name].slice(0, LIMITS.name.max).join(''),
+        name: fittedName(name),
         kind: 'event',
         datetimeLocal: clockFromJdUt(jdUt, utcOffsetMinutes),
         utcOffsetMinutes,

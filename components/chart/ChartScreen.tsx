@@ -1,13 +1,16 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvalidGroup } from '@/components/groups/InvalidGroup';
+import { MemberChips } from '@/components/groups/MemberChips';
 import { READING_PANELS } from '@/components/reading/panels';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { Screen } from '@/components/ui';
+import { usePalette } from '@/contexts/palette';
 import { useStored } from '@/contexts/stores';
-import { NATAL_RING, onRing } from '@/hamburg/points';
-import type { Chart } from '@/records/chart';
+import { isInvalidGroup, type Chart } from '@/records/chart';
 import { chartFromAddress } from './chart-links';
+import { chartRings } from './chart-rings';
 import { chartSummary } from './chart-summary';
 import { ChartActions } from './ChartActions';
 import { useChartView } from './use-chart-view';
@@ -18,19 +21,23 @@ export function ChartScreen(): ReactNode {
     const { id, panel, moment } = useLocalSearchParams<{ id: string; panel: string; moment?: string }>();
     const stored = useStored(({ charts }) => charts.get(id));
     const chart = stored ?? chartFromAddress(moment);
-    return chart ? (
-        <OpenChart key={id} chart={chart} saved={!!stored} panelKey={panel} />
-    ) : (
-        <DeadEnd reason="chartGone" homeward />
-    );
+    if (!chart) return <DeadEnd reason="chartGone" homeward />;
+    if (isInvalidGroup(chart)) return <InvalidGroup group={chart} />;
+    return <OpenChart key={id} chart={chart} saved={!!stored} panelKey={panel} />;
 }
 
 function OpenChart({ chart, saved, panelKey }: { chart: Chart; saved: boolean; panelKey: string }): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
     const control = useChartView(chart.id);
-    const horoscope = useHoroscope(chart, control.view);
-    const rings = [{ id: NATAL_RING, points: onRing(horoscope.positions, NATAL_RING, control.view.enabledPoints) }];
+    const { enabledPoints } = control.view;
+    const palette = usePalette();
+    const [memberIds, setMemberIds] = useState<string[]>();
+    const cast = useHoroscope(chart, control.view);
+    const { horoscope, rings } = useMemo(
+        () => chartRings(chart, cast, { enabledPoints, palette, memberIds }),
+        [chart, cast, enabledPoints, palette, memberIds],
+    );
     return (
         <Screen
             title={chart.name}
@@ -47,6 +54,12 @@ function OpenChart({ chart, saved, panelKey }: { chart: Chart; saved: boolean; p
                 control={control}
                 panels={READING_PANELS}
                 panelKey={panelKey}
+                above={
+                    chart.groupMode === 'overlay' &&
+                    cast.members.length > 2 && (
+                        <MemberChips members={cast.members} askedIds={memberIds} onChange={setMemberIds} />
+                    )
+                }
                 onPanel={(panel) => router.setParams({ panel })}
             />
         </Screen>

@@ -3,16 +3,16 @@ import { useWindowDimensions, type FlatList } from 'react-native';
 import type { DialRing } from '@/components/dial/dial-model';
 import { indexDial } from '@/hamburg/dial-index';
 import { orbScale } from '@/hamburg/dials';
-import type { Horoscope } from '@/hamburg/horoscope';
 import type { Chart } from '@/records/chart';
 import { size } from '@/theme';
+import type { ChartHoroscope } from './use-horoscope';
 import { useSelectionState } from './use-selection-state';
 import { SelectionContext, WorkspaceContext, type ViewControl } from './workspace-context';
 import { WorkspaceLayout, type WorkspaceParts } from './WorkspaceLayout';
 
 interface WorkspaceProps extends WorkspaceParts {
     chart: Chart;
-    horoscope: Horoscope;
+    horoscope: ChartHoroscope;
     /** With more than one, the lists keep to what joins different rings. */
     rings: readonly DialRing[];
     control: ViewControl;

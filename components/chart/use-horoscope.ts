@@ -1,25 +1,55 @@
-/** Computes a chart under the user's settings and the chart's own view. */
+/** Computes a chart of any kind under the user's settings and the chart's own view. */
 import { useMemo, useState } from 'react';
 import { jdFromUnixMs } from '@/astronomy/calendar';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
-import { castChart } from '@/hamburg/cast';
-import { castCustom } from '@/hamburg/custom';
+import { useStored } from '@/contexts/stores';
+import { castComposite } from '@/hamburg/composite';
 import type { Horoscope } from '@/hamburg/horoscope';
 import { useDefaultPlace } from '@/hooks/use-default-place';
+import { useSmallBodies, type SmallBodies } from '@/hooks/use-small-bodies';
+import { castRecord } from '@/records/cast-record';
 import { jdUtOf, type Chart } from '@/records/chart';
 import { clockAt } from '@/records/zones';
 import type { ChartView } from './workspace-context';
 
-export function useHoroscope(chart: Chart, view: ChartView): Horoscope {
+export interface Member {
+    chart: Chart;
+    horoscope: Horoscope;
+}
+
+/** For a group it is the composite of its members. Any other chart is its own only member. */
+export interface ChartHoroscope extends Horoscope {
+    members: Member[];
+    smallBodies: SmallBodies;
+}
+
+export function useHoroscope(chart: Chart, view: ChartView): ChartHoroscope {
     const { trueNode, brummund, defaultPlace } = useSettings();
     const [openedAtMs] = useState(useServices().now);
     const today = clockAt(useDefaultPlace(), jdFromUnixMs(openedAtMs)).slice(0, 10);
-    const { asOfDate = today, localPlace = defaultPlace } = view;
+    const { asOfDate = today, localPlace = defaultPlace, enabledPoints } = view;
+
+    const stored = useStored(({ charts }) => (chart.memberIds.length > 0 ? charts.all() : undefined));
+    const charts = useMemo(
+        () => (stored ? chart.memberIds.flatMap((id) => stored.find((member) => member.id === id) ?? []) : [chart]),
+        [chart, stored],
+    );
+    const momentsJdUt = charts.map(jdUtOf);
+    const orbiting = charts.some(({ kind }) => kind !== 'custom') ? enabledPoints : [];
+    const smallBodies = useSmallBodies(orbiting, Math.min(...momentsJdUt), Math.max(...momentsJdUt));
+
     return useMemo(() => {
-        const jdUt = jdUtOf(chart);
-        if (chart.kind === 'custom') return castCustom(chart.customPositions ?? {}, chart.houseSystem, jdUt);
-        const asOfJdUt = jdUtOf({ ...chart, datetimeLocal: asOfDate + chart.datetimeLocal.slice(10) });
-        return castChart({ ...chart, jdUt }, chart.houseSystem, { trueNode, brummund, localPlace, asOfJdUt });
-    }, [chart, trueNode, brummund, localPlace, asOfDate]);
+        const casting = {
+            houseSystem: chart.houseSystem,
+            trueNode,
+            brummund,
+            localPlace,
+            asOfDate,
+            orbits: smallBodies.orbits,
+        };
+        const members = charts.map((member) => ({ chart: member, horoscope: castRecord(member, casting) }));
+        const horoscopes = members.map(({ horoscope }) => horoscope);
+        return { ...(members.length > 1 ? castComposite(horoscopes) : horoscopes[0]), members, smallBodies };
+    }, [charts, chart.houseSystem, trueNode, brummund, localPlace, asOfDate, smallBodies]);
 }

@@ -5,10 +5,10 @@ import type { DialRing } from '@/components/dial/dial-model';
 import type { Pointer } from '@/components/dial/pointer';
 import { requiredContext } from '@/contexts/required';
 import type { DialIndex } from '@/hamburg/dial-index';
-import type { Horoscope } from '@/hamburg/horoscope';
 import type { Pattern } from '@/hamburg/pattern';
 import type { DialPoint } from '@/hamburg/points';
 import type { Chart, ChartSettings } from '@/records/chart';
+import type { ChartHoroscope } from './use-horoscope';
 
 /** How a chart is being looked at. */
 export type ChartView = Omit<ChartSettings, 'chartId' | 'pointerDeg' | 'updatedAt'>;
@@ -21,7 +21,7 @@ export interface ViewControl {
 
 export interface WorkspaceValue extends ViewControl {
     chart: Chart;
-    horoscope: Horoscope;
+    horoscope: ChartHoroscope;
     rings: readonly DialRing[];
     /** Every drawn point, ring by ring. */
     points: DialPoint[];

@@ -6,6 +6,7 @@ export { default as dictionary } from './dictionary.json';
 export { default as editor } from './editor.json';
 export { default as form } from './form.json';
 export { default as formula } from './formula.json';
+export { default as groups } from './groups.json';
 export { default as names } from './names.json';
 export { default as places } from './places.json';
 export { default as reading } from './reading.json';
