@@ -5,15 +5,14 @@ import { loadDictionary, loadedDictionary } from '@/content/load';
 import { LANGUAGES, type Language } from '@/records/settings';
 import { createSubscribers } from '@/services/storage/subscribers';
 import { useLanguage } from './use-language';
-
-const RETRY_MS = 15_000;
+import { usePrefetch } from './use-prefetch';
 
 const { subscribe, notify } = createSubscribers<void>();
 const failures = new Set<Language>();
 
-function load(language: Language): void {
+async function load(language: Language): Promise<void> {
     if (loadedDictionary(language)) return;
-    void loadDictionary(language)
+    await loadDictionary(language)
         .catch(() => failures.add(language))
         .then(() => notify());
 }
@@ -29,30 +28,21 @@ export function useDictionary(): DictionaryState {
     const language = useLanguage();
     const dictionary = useSyncExternalStore(subscribe, () => loadedDictionary(language));
     const failed = useSyncExternalStore(subscribe, () => failures.has(language));
-    useEffect(() => load(language), [language]);
+    useEffect(() => void load(language), [language]);
     const retry = (): void => {
         failures.delete(language);
         notify();
-        load(language);
+        void load(language);
     };
     return { dictionary, failed: failed && !dictionary, retry };
 }
 
-/** Fetches both languages once the first screen is drawn, and again until it has them, so that they serve offline. */
+async function loadAll(): Promise<void> {
+    await Promise.all(LANGUAGES.map(load));
+    if (!LANGUAGES.every(loadedDictionary)) throw new Error('A dictionary could not be fetched');
+}
+
+/** Fetches both languages once the first screen is drawn. */
 export function useDictionaryPrefetch(): void {
-    useEffect(() => {
-        const loadAll = (): void => LANGUAGES.forEach(load);
-        // Safari has no idle callback.
-        (globalThis.requestIdleCallback ?? requestAnimationFrame)(loadAll);
-        const timer = setInterval(loadAll, RETRY_MS);
-        const stopWhenLoaded = (): void => {
-            if (LANGUAGES.every(loadedDictionary)) clearInterval(timer);
-        };
-        stopWhenLoaded();
-        const unsubscribe = subscribe(stopWhenLoaded);
-        return () => {
-            unsubscribe();
-            clearInterval(timer);
-        };
-    }, []);
+    usePrefetch(loadAll);
 }

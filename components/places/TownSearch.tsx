@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Button, Column, Field, Icon, Notice, Text, Touch } from '@/components/ui';
+import { Button, Column, Field, Icon, Notice, Text, Touch, useRaise } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { LIMITS } from '@/records/limits';
 import type { Place } from '@/records/place';
@@ -28,13 +28,20 @@ export function TownSearch({ text, onType, onPick, autoFocus }: TownSearchProps)
     const { matches, waiting, unavailable } = usePlaceSearch(query);
     const listed = whole ? matches : matches.slice(0, FIRST_MATCHES);
 
+    const raise = useRaise();
+    const search = useRef<View>(null);
+    const listing = listed.length > 0;
+    useEffect(() => {
+        if (listing && Keyboard.isVisible()) raise(search.current);
+    }, [listing, raise]);
+
     const pick = (place: Place): void => {
         Keyboard.dismiss();
         setTyped(undefined);
         onPick(place);
     };
     return (
-        <Column gap="xs">
+        <View ref={search} collapsable={false} style={styles.search}>
             <Field
                 label={t('places.label')}
                 placeholder={t('places.search')}
@@ -83,11 +90,12 @@ export function TownSearch({ text, onType, onPick, autoFocus }: TownSearchProps)
                     </Text>
                 </Notice>
             )}
-        </Column>
+        </View>
     );
 }
 
 const useStyles = themedStyles((palette) => ({
+    search: { gap: space.xs },
     matches: { paddingHorizontal: space.lg, borderRadius: radius.field, backgroundColor: palette.raised },
     match: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
     ruled: { borderTopWidth: size.line, borderTopColor: palette.hairline },

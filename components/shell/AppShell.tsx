@@ -5,6 +5,7 @@ import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAtlasPrefetch } from '@/components/places/use-atlas';
 import { ToastHost } from '@/components/ui';
 import { OrbitsContext } from '@/contexts/orbits';
 import { usePalette } from '@/contexts/palette';
@@ -52,6 +53,7 @@ export function AppShell(): ReactNode {
 
 function Screens(): ReactNode {
     useDictionaryPrefetch();
+    useAtlasPrefetch();
     const services = useServices();
     const { smallBodyCache } = useStores();
     const { page } = usePalette();

@@ -2,7 +2,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/contexts/palette';
 import { size, space } from '@/theme';
@@ -11,6 +11,7 @@ import { HelpButton, type Help } from './HelpButton';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
 import { pageStyles } from './page-styles';
+import { PageScroll } from './PageScroll';
 import { StarField } from './StarField';
 import { Text } from './Text';
 
@@ -63,13 +64,7 @@ export function Screen({
             </View>
             <KeyboardAvoidingView behavior="padding" style={styles.body}>
                 {scroll ? (
-                    <ScrollView
-                        tabIndex={0}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[pageStyles[tab ? 'tab' : 'data'], styles.stack]}
-                    >
-                        {children}
-                    </ScrollView>
+                    <PageScroll style={[pageStyles[tab ? 'tab' : 'data'], styles.stack]}>{children}</PageScroll>
                 ) : (
                     children
                 )}

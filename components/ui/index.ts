@@ -18,6 +18,7 @@ export * from './Layout';
 export * from './LinkRow';
 export * from './List';
 export * from './Notice';
+export { useRaise } from './PageScroll';
 export * from './ProgressBar';
 export * from './ResultRow';
 export * from './Screen';

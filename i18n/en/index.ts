@@ -1,3 +1,4 @@
+export { default as about } from './about.json';
 export { default as chart } from './chart.json';
 export { default as charts } from './charts.json';
 export { default as common } from './common.json';
@@ -10,4 +11,5 @@ export { default as groups } from './groups.json';
 export { default as names } from './names.json';
 export { default as places } from './places.json';
 export { default as reading } from './reading.json';
+export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
