@@ -19,14 +19,16 @@ export function ChartCard({ chart, onMenu }: { chart: Chart; onMenu: (chart: Cha
     const router = useRouter();
     const favourite = useSettings().favouriteChartId === chart.id;
     const members = useStored(({ charts }) => chart.memberIds.map((id) => charts.get(id)?.name).join(' · '));
-    const summary = chart.kind === 'group' ? members : chartSummary(t, chart);
+    const summary = chartSummary(t, chart);
+    const group = chart.kind === 'group';
     const signs = leadingSigns(chart);
     const invalid = isInvalidGroup(chart);
     const kind = t(`names.kind.${chart.kind}`);
     const spoken = [
         favourite && t('charts.favourite'),
-        invalid ? t('charts.invalidGroup') : kind,
+        kind,
         summary,
+        members,
         ...signs.map(({ key, sign }) => `${pointName(t, key)} ${t(`names.sign.${sign}`)}`),
     ];
     return (
@@ -46,7 +48,7 @@ export function ChartCard({ chart, onMenu }: { chart: Chart; onMenu: (chart: Cha
                         </Text>
                     </Inline>
                     <Text variant="small" tone="reading" numberOfLines={2}>
-                        {summary}
+                        {group ? members : summary}
                     </Text>
                 </Column>
                 <Divider />
@@ -57,7 +59,7 @@ export function ChartCard({ chart, onMenu }: { chart: Chart; onMenu: (chart: Cha
                             <Glyph name={sign} />
                         </Inline>
                     ))}
-                    {chart.kind === 'group' && (
+                    {group ? (
                         <Inline>
                             <Icon
                                 name={invalid ? 'alert-triangle' : 'users'}
@@ -65,13 +67,14 @@ export function ChartCard({ chart, onMenu }: { chart: Chart; onMenu: (chart: Cha
                                 size={size.smallIcon}
                             />
                             <Text variant="label" tone={invalid ? 'error' : 'lavender'}>
-                                {invalid ? t('charts.invalidGroup') : chart.memberIds.length}
+                                {summary}
                             </Text>
                         </Inline>
+                    ) : (
+                        <Text variant="capitals" tone="quiet" style={styles.kind}>
+                            {kind}
+                        </Text>
                     )}
-                    <Text variant="capitals" tone="quiet" style={styles.kind}>
-                        {kind}
-                    </Text>
                 </Inline>
             </Touch>
             <View style={styles.menu}>

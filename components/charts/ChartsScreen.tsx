@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, Choice, Column, EmptyState, Headline, List, Screen } from '@/components/ui';
+import { Button, Choice, Column, EmptyState, Headline, Inline, List, Screen } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
 import type { Chart } from '@/records/chart';
 import { size, space } from '@/theme';
@@ -42,6 +42,7 @@ export function ChartsScreen(): ReactNode {
 
 function ChartCards({ charts }: { charts: readonly Chart[] }): ReactNode {
     const { t } = useTranslation();
+    const router = useRouter();
     const [filter, setFilter] = useState('');
     const [order, setOrder] = useState<ChartOrder>('name');
     const [menuChart, setMenuChart] = useState<Chart>();
@@ -72,6 +73,14 @@ function ChartCards({ charts }: { charts: readonly Chart[] }): ReactNode {
                             }
                         />
                         <Column gap="sm">
+                            <Inline gap="xl" wrap>
+                                <Button
+                                    kind="third"
+                                    icon="users"
+                                    label={t('groups.new')}
+                                    onPress={() => router.navigate('/group')}
+                                />
+                            </Inline>
                             <ChartFilter text={filter} onType={setFilter} />
                             <Choice
                                 label={t('charts.order.label')}

@@ -1,5 +1,5 @@
 /** `/editor` makes a chart; with `id` it changes one, and with `copyOf` it starts a custom chart from one. */
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChartView } from '@/components/chart/use-chart-view';
@@ -10,12 +10,14 @@ import { useStored } from '@/contexts/stores';
 import { FACTORS } from '@/hamburg/points';
 import type { Chart } from '@/records/chart';
 import { ChartForm } from './ChartForm';
+import { editHref } from './editor-links';
 
 export function EditorScreen(): ReactNode {
     const { id, copyOf } = useLocalSearchParams<{ id?: string; copyOf?: string }>();
     const chart = useStored(({ charts }) => charts.get(id ?? copyOf ?? ''));
     if (!id && !copyOf) return <ChartForm />;
     if (!chart) return <DeadEnd reason="chartGone" homeward />;
+    if (id && chart.kind === 'group') return <Redirect href={editHref(chart)} />;
     return id ? <ChartForm key={id} stored={chart} /> : <CustomCopy key={copyOf} original={chart} />;
 }
 

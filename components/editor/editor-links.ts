@@ -1,8 +1,8 @@
 import type { Href } from 'expo-router';
 import type { Chart } from '@/records/chart';
 
-export function editHref({ id }: Chart): Href {
-    return { pathname: '/editor', params: { id } };
+export function editHref({ id, kind }: Chart): Href {
+    return { pathname: kind === 'group' ? '/group' : '/editor', params: { id } };
 }
 
 /** Starts a custom chart from this one's positions. */
