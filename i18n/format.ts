@@ -5,6 +5,7 @@ import type { Dial } from '@/hamburg/dials';
 import { OPERATORS, type Formula, type Term } from '@/hamburg/formula';
 import type { PointKey } from '@/hamburg/points';
 import type { ClockMoment } from '@/records/chart';
+import { writeOffset } from '@/records/write-place';
 
 /** As the school writes them. */
 export const DIAL_NAMES: Record<Dial, string> = {
@@ -47,6 +48,11 @@ export function dateText(t: TFunction, isoDate: string, months: 'month' | 'short
 /** `14:30`, with the seconds when there are any. */
 export function timeText(datetimeLocal: string): string {
     return datetimeLocal.slice(11, datetimeLocal.endsWith(':00') ? 16 : 19);
+}
+
+/** `14:30:00 UTC+2`: a computed instant, on its clock. */
+export function exactTimeText({ datetimeLocal, utcOffsetMinutes }: ClockMoment): string {
+    return `${datetimeLocal.slice(11)} ${writeOffset(utcOffsetMinutes)}`;
 }
 
 /** `15 Jun 1990 · 14:30`. */

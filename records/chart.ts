@@ -95,14 +95,28 @@ export interface LifeEvent extends ClockMoment {
     updatedAt: string;
 }
 
-/** The moment that a record stands for: 12:00 on its clock when the time is unknown. */
-export function jdUtOf({ datetimeLocal, utcOffsetMinutes, timeUnknown }: ClockMoment): number {
-    return jdUtFromClock(timeUnknown ? `${datetimeLocal.slice(0, 10)}T12:00:00` : datetimeLocal, utcOffsetMinutes);
+/**
+ * The moment that a record stands for: 12:00 on its clock when the time is unknown.
+ * A return keeps its computed time all the same, or its Sun would leave the natal place.
+ */
+export function jdUtOf({
+    datetimeLocal,
+    utcOffsetMinutes,
+    timeUnknown,
+    kind,
+}: ClockMoment & { kind?: ChartKind }): number {
+    const atNoon = timeUnknown && kind !== 'return';
+    return jdUtFromClock(atNoon ? `${datetimeLocal.slice(0, 10)}T12:00:00` : datetimeLocal, utcOffsetMinutes);
 }
 
 /** A group that deletions have left with too few members. It stays stored, to be repaired. */
 export function isInvalidGroup({ kind, memberIds }: Chart): boolean {
     return kind === 'group' && memberIds.length < LIMITS.groupMembers.min;
+}
+
+/** An overlay shows only its members' points, and an invalid group none. */
+export function hasOwnPoints(chart: Chart): boolean {
+    return chart.groupMode !== 'overlay' && !isInvalidGroup(chart);
 }
 
 function hasSoundMembers({ id, kind, memberIds }: Chart): boolean {

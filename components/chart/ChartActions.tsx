@@ -9,8 +9,15 @@ import type { Chart } from '@/records/chart';
 import { chartHref } from './chart-links';
 import { CHART_TOOLS } from './chart-tools';
 
+interface ChartActionsProps {
+    chart: Chart;
+    saved: boolean;
+    /** A tab stays where it is, and the chart saved from it opens in front. */
+    onTab?: boolean;
+}
+
 /** The buttons in a chart's header: save it if it is not saved, and the tools that work on it. */
-export function ChartActions({ chart, saved }: { chart: Chart; saved: boolean }): ReactNode {
+export function ChartActions({ chart, saved, onTab }: ChartActionsProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
     const { charts } = useStores();
@@ -24,7 +31,7 @@ export function ChartActions({ chart, saved }: { chart: Chart; saved: boolean })
         setSaving(true);
         await write(charts.save({ ...chart, id: undefined }), ({ id }) => {
             toast(t('chart.saved'));
-            router.replace(chartHref(id));
+            router[onTab ? 'push' : 'replace'](chartHref(id));
         });
         setSaving(false);
     };

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { MINUTES_PER_DAY } from '@/astronomy/calendar';
 import { Notice, Text } from '@/components/ui';
 import { formatOrb } from '@/hamburg/degrees';
-import { pointName } from '@/i18n/format';
+import { OrbitNotices } from './OrbitNotices';
 import { useWorkspace } from './workspace-context';
 
 /** What limits the reading of this chart on this dial. */
 export function ChartNotices(): ReactNode {
     const { t } = useTranslation();
     const { chart, horoscope, view } = useWorkspace();
-    const { missing, pending } = horoscope.smallBodies;
     const minuteDeg = (horoscope.positions.midheaven?.speedDegPerDay ?? 0) / MINUTES_PER_DAY;
     return (
         <>
@@ -22,17 +21,10 @@ export function ChartNotices(): ReactNode {
                     })}
                 </Text>
             )}
-            {pending && (
-                <Text variant="caption" tone="quiet">
-                    {t('chart.computingOrbits')}
-                </Text>
+            <OrbitNotices smallBodies={horoscope.smallBodies} />
+            {chart.timeUnknown && (
+                <Notice text={t(chart.kind === 'return' ? 'returns.chartTimeUnknown' : 'chart.timeUnknown')} />
             )}
-            {missing.length > 0 && (
-                <Notice
-                    text={t('chart.hiddenBodies', { names: missing.map((body) => pointName(t, body)).join(', ') })}
-                />
-            )}
-            {chart.timeUnknown && <Notice text={t('chart.timeUnknown')} />}
             {horoscope.fellBackToEqual && (
                 <Notice text={t('chart.highLatitude', { system: t(`names.houseSystem.${chart.houseSystem}`) })} />
             )}

@@ -2,8 +2,9 @@
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import { customCopyHref, editHref } from '@/components/editor/editor-links';
+import { hasReturns } from '@/components/returns/return-charts';
 import type { IconName } from '@/components/ui';
-import { isInvalidGroup, type Chart } from '@/records/chart';
+import { hasOwnPoints, type Chart } from '@/records/chart';
 
 interface ChartTool {
     icon: IconName;
@@ -14,12 +15,26 @@ interface ChartTool {
 }
 
 export const CHART_TOOLS: readonly ChartTool[] = [
+    {
+        icon: 'rotate-cw',
+        labelKey: 'returns.title',
+        detailKey: 'returns.toolDetail',
+        offered: (chart, saved) => saved && hasReturns(chart),
+        href: ({ id }) => ({ pathname: '/returns/[id]', params: { id } }),
+    },
+    {
+        icon: 'moon',
+        labelKey: 'eclipses.title',
+        detailKey: 'eclipses.toolDetail',
+        offered: (chart, saved) => saved && hasOwnPoints(chart),
+        href: ({ id }) => ({ pathname: '/eclipses', params: { chart: id } }),
+    },
     { icon: 'edit-2', labelKey: 'chart.edit', offered: (_, saved) => saved, href: editHref },
     {
         icon: 'edit',
         labelKey: 'editor.customCopy',
         detailKey: 'editor.customCopyDetail',
-        offered: (chart, saved) => saved && chart.groupMode !== 'overlay' && !isInvalidGroup(chart),
+        offered: (chart, saved) => saved && hasOwnPoints(chart),
         href: customCopyHref,
     },
 ];

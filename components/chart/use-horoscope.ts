@@ -1,16 +1,13 @@
 /** Computes a chart of any kind under the user's settings and the chart's own view. */
-import { useMemo, useState } from 'react';
-import { jdFromUnixMs } from '@/astronomy/calendar';
-import { useServices } from '@/contexts/services';
+import { useMemo } from 'react';
 import { useSettings } from '@/contexts/settings';
 import { useStored } from '@/contexts/stores';
 import { castComposite } from '@/hamburg/composite';
 import type { Horoscope } from '@/hamburg/horoscope';
-import { useDefaultPlace } from '@/hooks/use-default-place';
 import { useSmallBodies, type SmallBodies } from '@/hooks/use-small-bodies';
+import { useToday } from '@/hooks/use-today';
 import { castRecord } from '@/records/cast-record';
 import { jdUtOf, type Chart } from '@/records/chart';
-import { clockAt } from '@/records/zones';
 import type { ChartView } from './workspace-context';
 
 export interface Member {
@@ -26,8 +23,7 @@ export interface ChartHoroscope extends Horoscope {
 
 export function useHoroscope(chart: Chart, view: ChartView): ChartHoroscope {
     const { trueNode, brummund, defaultPlace } = useSettings();
-    const [openedAtMs] = useState(useServices().now);
-    const today = clockAt(useDefaultPlace(), jdFromUnixMs(openedAtMs)).slice(0, 10);
+    const today = useToday();
     const { asOfDate = today, localPlace = defaultPlace, enabledPoints } = view;
 
     const stored = useStored(({ charts }) => (chart.memberIds.length > 0 ? charts.all() : undefined));

@@ -15,6 +15,7 @@ export * from './HelpButton';
 export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
+export * from './LinkCard';
 export * from './LinkRow';
 export * from './List';
 export * from './Notice';

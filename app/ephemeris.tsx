@@ -1,0 +1,1 @@
+export { EphemerisScreen as default } from '@/components/ephemeris/EphemerisScreen';

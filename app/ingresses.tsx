@@ -1,0 +1,1 @@
+export { IngressesScreen as default } from '@/components/returns/IngressesScreen';

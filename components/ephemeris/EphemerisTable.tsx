@@ -1,0 +1,143 @@
+/**
+ * A table that scrolls both ways. Its header stands outside the list of rows, and each date slides by as much as the
+ * table has scrolled sideways, so both stay in view.
+ */
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+    useAnimatedScrollHandler,
+    useAnimatedStyle,
+    useSharedValue,
+    type SharedValue,
+} from 'react-native-reanimated';
+import { momentHref } from '@/components/chart/chart-links';
+import { Glyph, List, Text, Touch } from '@/components/ui';
+import { themedStyles } from '@/contexts/palette';
+import { dateText, pointName } from '@/i18n/format';
+import { momentChart } from '@/records/moment-chart';
+import { jdUtAt } from '@/records/zones';
+import { size, space } from '@/theme';
+import { rowCells, type Cell, type Columns } from './ephemeris-model';
+import { cellWriter } from './ephemeris-text';
+
+const FIRST_ROWS = 12;
+const SCREENS_DRAWN = 3;
+
+export function EphemerisTable({ clocks, columns }: { clocks: readonly string[]; columns: Columns }): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const width = size.tableCell * useWindowDimensions().fontScale;
+    const scrolled = useSharedValue(0);
+    const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.x));
+    const writeCell = cellWriter(t);
+    const names = columns.points.map((key) => pointName(t, key));
+    const describe = (cell: Cell | undefined, column: number): string => `${names[column]} ${writeCell(cell)}`;
+    return (
+        <Animated.ScrollView
+            horizontal
+            bounces={false}
+            scrollEventThrottle={1}
+            onScroll={onScroll}
+            contentContainerStyle={styles.grow}
+            style={styles.table}
+        >
+            <View role="group" aria-label={t('ephemeris.title')} style={styles.grow}>
+                <View style={[styles.row, styles.header]}>
+                    <DateCell scrolled={scrolled} text={t('form.date.label')} />
+                    {columns.points.map((key, column) => (
+                        <View key={key} style={[styles.heading, { width }]}>
+                            <Glyph name={key} />
+                            <Text variant="tiny" tone="reading" centred>
+                                {names[column]}
+                            </Text>
+                        </View>
+                    ))}
+                </View>
+                <List
+                    data={clocks}
+                    keyExtractor={String}
+                    renderItem={({ item }) => (
+                        <Row clock={item} columns={columns} width={width} scrolled={scrolled} describe={describe} />
+                    )}
+                    initialNumToRender={FIRST_ROWS}
+                    windowSize={SCREENS_DRAWN}
+                    nestedScrollEnabled
+                    style={styles.table}
+                    flush
+                />
+            </View>
+        </Animated.ScrollView>
+    );
+}
+
+interface RowProps {
+    clock: string;
+    columns: Columns;
+    /** Of one cell. */
+    width: number;
+    scrolled: SharedValue<number>;
+    describe: (cell: Cell | undefined, column: number) => string;
+}
+
+function Row({ clock, columns, width, scrolled, describe }: RowProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const router = useRouter();
+    const cells = rowCells(clock, columns);
+    const date = dateText(t, clock);
+    const open = (): void =>
+        router.push(
+            momentHref(momentChart(t('today.chartName', { date }), jdUtAt(columns.place, clock), columns.place)),
+        );
+    return (
+        <Touch label={[date, ...cells.map(describe)].join(', ')} onPress={open} style={styles.row}>
+            <DateCell scrolled={scrolled} text={dateText(t, clock, 'shortMonth')} />
+            {cells.map((cell, column) => (
+                <View key={column} style={[styles.cell, { width }]}>
+                    <Text variant="figure" tone={cell?.retrograde ? 'error' : 'text'}>
+                        {cell?.retrograde && `${t('names.retrogradeMark')} `}
+                        {cell?.degrees ?? '–'}
+                    </Text>
+                    {cell?.sign && <Glyph name={cell.sign} size={size.smallGlyph} />}
+                </View>
+            ))}
+        </Touch>
+    );
+}
+
+function DateCell({ scrolled, text }: { scrolled: SharedValue<number>; text: string }): ReactNode {
+    const styles = useStyles();
+    const width = size.tableDate * useWindowDimensions().fontScale;
+    const held = useAnimatedStyle(() => ({ transform: [{ translateX: scrolled.get() }] }));
+    return (
+        <Animated.View style={[styles.date, { width }, held]}>
+            <Text variant="caption" tone="reading">
+                {text}
+            </Text>
+        </Animated.View>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    table: { flex: 1 },
+    grow: { flexGrow: 1 },
+    row: { flexDirection: 'row', borderBottomWidth: size.line, borderBottomColor: palette.hairline },
+    header: { backgroundColor: palette.card },
+    heading: { alignItems: 'center', paddingVertical: space.sm, paddingLeft: space.lg },
+    date: {
+        zIndex: 1,
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+        paddingRight: space.sm,
+        backgroundColor: palette.card,
+    },
+    cell: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: space.xs,
+        paddingRight: space.sm,
+    },
+}));

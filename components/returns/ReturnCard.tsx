@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSupportedDate } from '@/astronomy/calendar';
+import { chartHref } from '@/components/chart/chart-links';
+import { Button, Card, Column, Inline, Notice, Text, Tile } from '@/components/ui';
+import { useStored, useStores } from '@/contexts/stores';
+import { useToast } from '@/contexts/toast';
+import type { Luminary } from '@/hamburg/returns';
+import { useWrite } from '@/hooks/use-write';
+import { dateText, exactTimeText } from '@/i18n/format';
+import type { Chart } from '@/records/chart';
+import { positionLines } from './position-lines';
+import { isSameReturn } from './return-charts';
+
+interface ReturnCardProps {
+    chart: Chart;
+    body: Luminary;
+    /** It has the screen's gold button. */
+    first: boolean;
+}
+
+/** The moment of a return. Opening it saves it, unless it is saved already. */
+export function ReturnCard({ chart, body, first }: ReturnCardProps): ReactNode {
+    const { t } = useTranslation();
+    const router = useRouter();
+    const { charts } = useStores();
+    const write = useWrite();
+    const toast = useToast();
+    const [saving, setSaving] = useState(false);
+    const saved = useStored((stores) => stores.charts.all()).find((other) => isSameReturn(other, chart));
+    const date = dateText(t, chart.datetimeLocal);
+
+    const open = async (): Promise<void> => {
+        if (saved) return router.navigate(chartHref(saved.id));
+        setSaving(true);
+        await write(charts.save({ ...chart, id: undefined }), ({ id }) => {
+            toast(t('chart.saved'));
+            router.navigate(chartHref(id));
+        });
+        setSaving(false);
+    };
+    if (!isSupportedDate(chart.datetimeLocal)) {
+        return <Notice kind="error" text={`${t('common.outOfRange')}. ${t('returns.fallsOn', { date })}`} />;
+    }
+    return (
+        <Card>
+            <Inline gap="md">
+                <Tile glyphs={[body]} />
+                <Column gap="none" fill>
+                    <Text variant="name">{date}</Text>
+                    <Text variant="figure" tone="gold">
+                        {chart.timeUnknown ? t('names.timeUnknown') : exactTimeText(chart)}
+                    </Text>
+                </Column>
+            </Inline>
+            <Text variant="small" tone="reading">
+                {positionLines(t, chart, [body, 'midheaven', 'ascendant']).join('\n')}
+            </Text>
+            <Button
+                kind={first ? 'main' : 'second'}
+                label={t(saved ? 'returns.openSaved' : 'returns.saveAndOpen')}
+                disabled={saving}
+                onPress={open}
+            />
+        </Card>
+    );
+}

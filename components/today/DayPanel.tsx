@@ -1,0 +1,28 @@
+/** Today's first sub-tab: the axes of the day, and what the Moon does next. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/chart/workspace-context';
+import { MoonEventItem } from '@/components/eclipses/MoonEventItem';
+import { Column, Heading } from '@/components/ui';
+import { nextMoonEvents } from '@/hamburg/moon-events';
+import { jdUtOf } from '@/records/chart';
+import { placeOfChart } from '@/records/moment-chart';
+import { AxisCard } from './AxisCard';
+
+export function DayPanel(): ReactNode {
+    const { t } = useTranslation();
+    const { chart } = useWorkspace();
+    const { lunation, eclipse } = nextMoonEvents(jdUtOf(chart));
+    const place = placeOfChart(chart);
+    return (
+        <Column>
+            <AxisCard rootKey="vernalPoint" />
+            <AxisCard rootKey="sun" />
+            <Heading>{t('today.next')}</Heading>
+            <Column gap="none">
+                <MoonEventItem event={lunation} place={place} />
+                <MoonEventItem event={eclipse} place={place} />
+            </Column>
+        </Column>
+    );
+}

@@ -1,0 +1,52 @@
+/** The chart of the moment, at the default location. */
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChartActions } from '@/components/chart/ChartActions';
+import { useChartView } from '@/components/chart/use-chart-view';
+import { useHoroscope } from '@/components/chart/use-horoscope';
+import { Workspace } from '@/components/chart/Workspace';
+import type { Panel } from '@/components/chart/workspace-context';
+import { READING_PANELS } from '@/components/reading/panels';
+import { Screen } from '@/components/ui';
+import { NATAL_RING, onRing } from '@/hamburg/points';
+import { useDefaultPlace } from '@/hooks/use-default-place';
+import { dateText } from '@/i18n/format';
+import { momentChart } from '@/records/moment-chart';
+import { clockAt } from '@/records/zones';
+import { DayPanel } from './DayPanel';
+import { TodayHeader } from './TodayHeader';
+import { useNow } from './use-now';
+
+const PANELS: readonly Panel[] = [{ key: 'day', labelKey: 'today.panel', Component: DayPanel }, ...READING_PANELS];
+
+export function TodayScreen(): ReactNode {
+    const { t } = useTranslation();
+    const [panelKey, setPanelKey] = useState<string>();
+    const place = useDefaultPlace();
+    const jdUt = useNow();
+    const date = clockAt(place, jdUt).slice(0, 10);
+    const chart = momentChart(t('today.chartName', { date: dateText(t, date) }), jdUt, place);
+    const control = useChartView(chart.id);
+    // The tab outlives the day on which it was first opened.
+    const horoscope = useHoroscope(chart, { ...control.view, asOfDate: control.view.asOfDate ?? date });
+    const rings = [{ id: NATAL_RING, points: onRing(horoscope.positions, NATAL_RING, control.view.enabledPoints) }];
+    return (
+        <Screen
+            help={[...t('today.help', { returnObjects: true }), ...t('chart.help', { returnObjects: true })]}
+            actions={<ChartActions chart={chart} saved={false} onTab />}
+            scroll={false}
+            plain
+        >
+            <Workspace
+                chart={chart}
+                horoscope={horoscope}
+                rings={rings}
+                control={control}
+                above={<TodayHeader chart={chart} positions={horoscope.positions} />}
+                panels={PANELS}
+                panelKey={panelKey}
+                onPanel={setPanelKey}
+            />
+        </Screen>
+    );
+}
