@@ -23,6 +23,8 @@ export const size = {
     tableDate: 96,
     tableCell: 120,
     emblem: 120,
+    ring: 60,
+    largeRing: 148,
     textArea: 140,
     rowLabel: 112,
     narrowField: 150,

@@ -18,21 +18,23 @@ interface DialProps {
     index: DialIndex;
     pointer: Pointer;
     selected?: Pattern;
+    /** What a screen reader is told, where no readout stands beside the dial. */
+    label?: string;
     /** With no glyph when the tap fell on none. */
-    onTap: (glyph?: PlacedGlyph) => void;
+    onTap?: (glyph?: PlacedGlyph) => void;
 }
 
 /** A live dial: its face, the chords and the pointer. It owns no state. */
-export function Dial({ model, index, pointer, selected, onTap }: DialProps): ReactNode {
+export function Dial({ model, index, pointer, selected, label, onTap }: DialProps): ReactNode {
     const { t } = useTranslation();
-    const { gesture, angleDeg } = useDialGesture(model, pointer, (tap) => onTap(glyphNear(model, tap)));
+    const { gesture, angleDeg } = useDialGesture(model, pointer, (tap) => onTap?.(glyphNear(model, tap)));
     return (
         <GestureDetector gesture={gesture}>
             <View
                 accessible
                 collapsable={false}
                 role="img"
-                aria-label={t('dial.drawing', { dial: DIAL_NAMES[model.dial] })}
+                aria-label={label ?? t('dial.drawing', { dial: DIAL_NAMES[model.dial] })}
                 style={[styles.disc, { width: model.side, height: model.side }]}
             >
                 <View style={styles.layers}>

@@ -12,7 +12,7 @@ interface DiscardGuard {
     release: () => void;
 }
 
-export function useDiscardGuard(unsaved: boolean): DiscardGuard {
+export function useDiscardGuard(unsaved: boolean, words: 'form.discard' | 'quiz.leave' = 'form.discard'): DiscardGuard {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const released = useRef(false);
@@ -27,10 +27,10 @@ export function useDiscardGuard(unsaved: boolean): DiscardGuard {
         },
         question: leaving && (
             <Dialog
-                title={t('form.discard.title')}
-                text={t('form.discard.text')}
-                confirmLabel={t('form.discard.confirm')}
-                cancelLabel={t('form.discard.cancel')}
+                title={t(`${words}.title`)}
+                text={t(`${words}.text`)}
+                confirmLabel={t(`${words}.confirm`)}
+                cancelLabel={t(`${words}.cancel`)}
                 danger
                 onConfirm={() => {
                     setLeaving(undefined);

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Inline, List, ProgressBar, Text, TimelineItem } from '@/components/ui';
+import { useStored } from '@/contexts/stores';
+import { momentText } from '@/i18n/format';
+import { useStudyClock } from './use-revisions';
+
+/** Every stored score, the latest first. */
+export function ScoreHistory({ tabs }: { tabs: ReactNode }): ReactNode {
+    const { t } = useTranslation();
+    const clockOf = useStudyClock();
+    const results = useStored(({ quizResults }) => quizResults.all());
+    const answers = results.reduce((sum, { total }) => sum + total, 0);
+    const rightAnswers = results.reduce((sum, { score }) => sum + score, 0);
+    const totals = (
+        <Card>
+            <Inline top>
+                <Total figure={String(results.length)} label={t('learn.scores.quizzes')} />
+                <Total figure={String(answers)} label={t('learn.scores.answers')} />
+                <Total
+                    figure={t('learn.percent', { number: Math.round((100 * rightAnswers) / answers) })}
+                    label={t('learn.scores.right')}
+                />
+            </Inline>
+        </Card>
+    );
+    return (
+        <List
+            flush
+            page="data"
+            header={
+                <>
+                    {tabs}
+                    {totals}
+                </>
+            }
+            data={[...results].reverse().sort((a, b) => Date.parse(b.date) - Date.parse(a.date))}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: { date, mode, score, total } }) => (
+                <TimelineItem
+                    date={momentText(t, { datetimeLocal: `${clockOf(Date.parse(date)).slice(0, 16)}:00` })}
+                    marked={score === total}
+                >
+                    <Inline>
+                        <Text variant="label" fill>
+                            {mode ? t(`quiz.mode.${mode}`) : t('learn.review.title')}
+                        </Text>
+                        <Text variant="name" tone="gold">{`${score}/${total}`}</Text>
+                    </Inline>
+                    <ProgressBar label={t('quiz.score', { score, total })} fraction={score / total} />
+                </TimelineItem>
+            )}
+        />
+    );
+}
+
+function Total({ figure, label }: { figure: string; label: string }): ReactNode {
+    return (
+        <Column gap="none" centred fill>
+            <Text variant="title">{figure}</Text>
+            <Text variant="caption" tone="quiet" centred>
+                {label}
+            </Text>
+        </Column>
+    );
+}
