@@ -8,13 +8,13 @@ import { headwordOf, partsOf, TARGET_TYPE_OF, type EntryType, type Headword, typ
 import { POINT_TEXTS, type PointText } from './points';
 import type { Texts, TopicGroup } from './texts';
 
-export interface Entry extends Headword, HeadwordParts {
+/** Signs and houses share a point's `line`, which sums it up, and its `keywords`. */
+export interface Entry extends Headword, HeadwordParts, Partial<PointText> {
     title: string;
+    /** A picture's other reading: `Sun/Moon = Mars` for `Sun + Moon − Mars`. */
+    alias?: string;
     /** A topic's is the list of its formulas. */
     body: string;
-    /** Points, signs and houses also have a line that sums them up, and keywords. */
-    line?: string;
-    keywords?: string[];
     /** Put together from keywords, because it holds an optional point. Say so wherever it is shown. */
     composed?: boolean;
 }
@@ -49,6 +49,10 @@ function titleOf(t: TFunction, { points, sign, house }: HeadwordParts): string {
     return formulaText({ kind: points.length === 2 ? 'midpoint' : 'picture', terms }, ({ key }) => pointName(t, key));
 }
 
+function aliasOf(t: TFunction, { points }: HeadwordParts): string | undefined {
+    return points[2] && `${titleOf(t, { points: points.slice(0, 2) })} = ${pointName(t, points[2])}`;
+}
+
 function compose(t: TFunction, texts: Dictionary['texts'], { points, sign, house }: HeadwordParts): string {
     const [first, second, third] = points.map((key) => texts.point[key].brings);
     if (sign) return t('dictionary.compose.inSign', { first, keywords: texts.sign[sign].keywords.join(', ') });
@@ -74,7 +78,7 @@ export function createDictionary(language: Language, longTexts: Texts): Dictiona
             return { type, key, points: [], title: texts.topic[key], body: formulas.join(' · ') };
         }
         const parts = partsOf(key);
-        const head = { type, key, ...parts, title: titleOf(t, parts) };
+        const head = { type, key, ...parts, title: titleOf(t, parts), alias: aliasOf(t, parts) };
         const written = texts[type][key];
         if (!written) return { ...head, body: compose(t, texts, parts), composed: true };
         return { ...head, ...(typeof written === 'string' ? { body: written } : written) };

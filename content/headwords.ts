@@ -104,3 +104,10 @@ export function headwordOf({ points, sign, house }: HeadwordParts): Headword | u
     if (points.length === 0) return { type: sign ? 'sign' : 'house', key: String(place) };
     return points.length === 1 ? placementHeadword(points[0], place) : undefined;
 }
+
+/** Each entry once, in the order of first mention. */
+export function distinct<Item extends Headword>(headwords: readonly Item[]): Item[] {
+    return headwords.filter(
+        ({ type, key }, place) => headwords.findIndex((other) => other.type === type && other.key === key) === place,
+    );
+}

@@ -16,11 +16,13 @@ export interface Interpretation {
     updatedAt: string;
 }
 
+export const INTERPRETATION_BODY_RULE = text(LIMITS.interpretation);
+
 export const INTERPRETATION_RULE = shape<Interpretation>({
     id: identifier,
     targetType: oneOf(TARGET_TYPES),
     targetKey: identifier,
     lang: oneOf(LANGUAGES),
-    body: text(LIMITS.interpretation),
+    body: INTERPRETATION_BODY_RULE,
     updatedAt: instant,
 });

@@ -22,6 +22,7 @@ export const size = {
     moon: 64,
     tableDate: 96,
     tableCell: 120,
+    medal: 76,
     emblem: 120,
     ring: 60,
     largeRing: 148,

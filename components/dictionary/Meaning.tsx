@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui';
-import type { Headword } from '@/content/headwords';
+import { distinct, type Headword } from '@/content/headwords';
 import { EntryText } from './EntryText';
 import { WithDictionary } from './WithDictionary';
 
@@ -15,14 +15,11 @@ interface MeaningProps {
 /** The texts of some entries, each once, with the user's own beside them. */
 export function Meaning({ of, named }: MeaningProps): ReactNode {
     const { t } = useTranslation();
-    const headwords = of.filter(
-        ({ type, key }, place) => of.findIndex((other) => other.type === type && other.key === key) === place,
-    );
     return (
         <WithDictionary>
             {(dictionary) => (
                 <Column gap="xs">
-                    {headwords.map((headword, place) => (
+                    {distinct(of).map((headword, place) => (
                         <EntryText
                             key={headword.type + headword.key}
                             entry={dictionary.entry(headword)}

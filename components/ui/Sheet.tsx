@@ -4,6 +4,7 @@ import {
     BottomSheetScrollView,
     type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -36,6 +37,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     const sheet = useRef<BottomSheetModal>(null);
     useEffect(() => sheet.current?.present(), []);
     useEscape(onClose);
+    // A link in the sheet opens its screen underneath it.
+    const navigation = useNavigation();
+    useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
     return (
         <BottomSheetModal
             ref={sheet}

@@ -23,6 +23,7 @@ export { useRaise } from './PageScroll';
 export * from './ProgressBar';
 export * from './ResultRow';
 export * from './Screen';
+export * from './SearchField';
 export * from './Sheet';
 export * from './States';
 export * from './SwitchRow';

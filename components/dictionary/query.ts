@@ -1,0 +1,71 @@
+/** What a search box holds: the name of an entry, in either language and any spelling, or words to look for. */
+import { readTypedFormula } from '@/components/form/typed-formula';
+import { formulaHeadword, headwordOf, HOUSES, type Headword } from '@/content/headwords';
+import { SIGNS } from '@/hamburg/degrees';
+import type { PointKey } from '@/hamburg/points';
+import * as en from '@/i18n/en';
+import * as fr from '@/i18n/fr';
+import { foldText } from '@/records/fold-text';
+import { readPoint } from '@/records/read-formula';
+
+export interface Query {
+    /** The entry that the text names. */
+    named?: Headword;
+    /** The D of A+B−C = D, which that entry does not speak of. */
+    occupant?: PointKey;
+    /** Folded beginnings of words, all of which a text must hold. None for a formula or a placement. */
+    words: string[];
+}
+
+export const NAMES = [en.names, fr.names];
+const POINT_NAMES = NAMES.map(({ point }) => point);
+const SIGN_NAMED = new Map(NAMES.flatMap(({ sign }) => SIGNS.map((key) => [foldText(sign[key]), key] as const)));
+
+const PUNCTUATION = /[\t\n\r!-/:-@[-`{-¿\u2000-\u206f−]/g;
+const HOUSE_WORD = /^(house|maison)$/;
+const LINK_WORD = /^(in|en|dans|the|le|la|les|l|and|et)$/;
+const HOUSE_NUMBER = /^[hm]?(\d+)(?:st|nd|rd|th|e|er|re|ere|eme)?$/;
+const ROMAN_HOUSES = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
+/** A pasted page is searched for by its first words. */
+const MOST_WORDS = 12;
+
+/** Folded, and with a space on both sides of every word. */
+export function searchable(text: string): string {
+    return ` ${foldText(text).replace(PUNCTUATION, ' ')} `;
+}
+
+/** `Mars`, `Leo`, `house 5`, `Mars in Leo`, `Mars in the 5th house`, `la Lune en maison V`. */
+function readPlacement(words: string[]): Headword | undefined {
+    const kept = words.filter((word) => !HOUSE_WORD.test(word));
+    const last = kept[kept.length - 1] ?? '';
+    const sign = SIGN_NAMED.get(last);
+    // Without the word "house", a lone i or v is the start of another word.
+    const roman = kept.length < words.length ? ROMAN_HOUSES.indexOf(last) + 1 : 0;
+    const houseNumber = Number(HOUSE_NUMBER.exec(last)?.[1] ?? roman);
+    const house = HOUSES.find((number) => number === houseNumber);
+    const name = (sign || house ? kept.slice(0, -1) : words).join(' ');
+    if (name === '') return headwordOf({ points: [], sign, house });
+    const point = readPoint(name, POINT_NAMES);
+    return point && headwordOf({ points: [point], sign, house });
+}
+
+/** Names with no sign between them read as A/B, or as A/B = C. */
+function withSigns(text: string, [first, ...others]: string[]): string {
+    const finished = text.replace(/[-+/=−–\s]+$/, '');
+    return /[-+/=−–—]/.test(finished) ? finished : `${first}/${others.join('=')}`;
+}
+
+export function readQuery(text: string): Query {
+    const typed = searchable(text).split(' ').filter(Boolean).slice(0, MOST_WORDS);
+    const names = typed.filter((word) => typed.length === 1 || !LINK_WORD.test(word));
+    const reading = readTypedFormula(withSigns(text, names));
+    if (reading.ok) {
+        const { formula, equals } = reading.value;
+        const occupant = formula.kind === 'midpoint' ? undefined : equals?.key;
+        return { named: formulaHeadword(formula, equals?.key), occupant, words: [] };
+    }
+    const named = readPlacement(names);
+    if (named) return { named, words: named.type === 'inSign' || named.type === 'inHouse' ? [] : names };
+    // A plural also finds its singular.
+    return { words: (names.length > 0 ? names : typed).map((word) => word.replace(/^(.{3,}[^s])s$/, '$1')) };
+}

@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp } from './open-app';
+
+const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+
+test('a formula is searched for, and its entry opened', async () => {
+    await openApp('/search');
+    fireEvent.changeText(await screen.findByLabelText('Search the dictionary'), 'Mars en maison 5');
+    await press(/^Mars in house 5,/);
+    expect(await screen.findByLabelText('Write your own')).toBeOnTheScreen();
+});
+
+test('a shelf is narrowed by its factor', async () => {
+    await openApp('/entries?shelf=inSign');
+    await press('Venus');
+    expect(await screen.findByText('Venus in Aries')).toBeOnTheScreen();
+});
+
+test('an own text outlives a failed save, and a double tap stores it once', async () => {
+    const { connection, reopen } = await openApp('/entry?type=point&entry=sun');
+    await press('Write your own');
+    fireEvent.changeText(await screen.findByLabelText('Your text'), ' The hearth. ');
+    connection.failWhen = (sql) => sql.startsWith('INSERT');
+    await press('Save');
+    await screen.findByText(/could not be saved/);
+    connection.failWhen = () => false;
+    const save = screen.getByLabelText('Save');
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await screen.findByLabelText('Edit your text: Sun');
+    expect((await reopen()).interpretations.all()).toMatchObject([
+        { targetType: 'point', targetKey: 'sun', lang: 'en', body: 'The hearth.' },
+    ]);
+});
+
+test('a text in the other language is shown, says so, and leaves room for a second', async () => {
+    await openApp('/entry?type=house&entry=5', ({ interpretations }) =>
+        interpretations.save({ targetType: 'signHouse', targetKey: '5', lang: 'fr', body: 'Le jeu.' }),
+    );
+    expect(await screen.findByText('Le jeu.')).toBeOnTheScreen();
+    expect(screen.getByText('Your text, in French')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Write your own')).toBeOnTheScreen();
+});
+
+test('a topic is applied to a chart', async () => {
+    await openApp('/entry?type=topic&entry=marriage');
+    await press(/^Apply to a chart/);
+    await press('Sample');
+    expect(await screen.findByText(/of 4 formulas occupied/)).toBeOnTheScreen();
+});
+
+test.each(['/entry?type=midpoint&entry=sun', '/entries?shelf=x', '/interpretation?id=gone'])(
+    '%s leads nowhere',
+    async (address) => {
+        await openApp(address);
+        expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+    },
+);
