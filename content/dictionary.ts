@@ -13,7 +13,7 @@ export interface Entry extends Headword, HeadwordParts, Partial<PointText> {
     title: string;
     /** A picture's other reading: `Sun/Moon = Mars` for `Sun + Moon − Mars`. */
     alias?: string;
-    /** A topic's is the list of its formulas. */
+    /** A topic's is its formulas, one a line. */
     body: string;
     /** Put together from keywords, because it holds an optional point. Say so wherever it is shown. */
     composed?: boolean;
@@ -75,7 +75,7 @@ export function createDictionary(language: Language, longTexts: Texts): Dictiona
             return { type, key, points: [], ...texts[type][key] };
         if (type === 'topic') {
             const formulas = texts.topicFormulas[key].formulas.map((formula) => titleOf(t, partsOf(formula)));
-            return { type, key, points: [], title: texts.topic[key], body: formulas.join(' · ') };
+            return { type, key, points: [], title: texts.topic[key], body: formulas.join('\n') };
         }
         const parts = partsOf(key);
         const head = { type, key, ...parts, title: titleOf(t, parts), alias: aliasOf(t, parts) };

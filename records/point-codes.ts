@@ -1,14 +1,14 @@
 /** The short codes by which astrologers write the points. */
 import type { PointKey } from '@/hamburg/points';
 
-/** A point's first code is the one to show; the others are also read. */
+/** A point's first code is the one to show; the others, and the school's other names for it, are also read. */
 export const POINT_CODES: Record<PointKey, readonly string[]> = {
-    midheaven: ['MC'],
-    vernalPoint: ['VP', 'AR', 'PV', 'WI'],
+    midheaven: ['MC', 'Meridian', 'Méridien'],
+    vernalPoint: ['VP', 'AR', 'PV', 'WI', 'Aries', 'Aries Point', 'Bélier'],
     sun: ['SU', 'SO'],
     ascendant: ['AS', 'ASC', 'AC'],
     moon: ['MO', 'LU'],
-    node: ['NO', 'NN', 'KN'],
+    node: ['NO', 'NN', 'KN', 'Nœud'],
     mercury: ['ME'],
     venus: ['VE'],
     mars: ['MA'],

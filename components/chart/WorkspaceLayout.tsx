@@ -1,5 +1,6 @@
 /** On a phone the dial scrolls away above sticky sub-tabs; in a wide window it stands beside them. */
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Track } from '@/components/ui';
@@ -36,9 +37,20 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
     const room = wide ? Math.min(width / 2 - space.xxl, height * DIAL_SHARE_OF_HEIGHT) : width - space.lg;
     const side = Math.floor(Math.max(dialSize.smallest, Math.min(dialSize.largest, room)));
 
+    const showPanel = (): void => scroller.current?.scrollToOffset({ offset: deskHeight.current, animated: false });
+    // A topic is opened from far down a list, or from another screen: its top is brought into view.
+    const { topic } = useLocalSearchParams<{ topic?: string }>();
+    const onNewTopic = useEffectEvent(showPanel);
+    useEffect(() => {
+        if (topic) onNewTopic();
+    }, [topic]);
+    const measureDesk = (measured: number): void => {
+        const isFirst = deskHeight.current === 0;
+        deskHeight.current = measured;
+        if (isFirst && topic) showPanel();
+    };
     const open = (key: string): void => {
-        if (scrolled.current > deskHeight.current)
-            scroller.current?.scrollToOffset({ offset: deskHeight.current, animated: false });
+        if (scrolled.current > deskHeight.current) showPanel();
         onPanel(key);
     };
     const desk = (
@@ -80,9 +92,7 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
                 keyExtractor={String}
                 renderItem={({ item }) => (item === 'tabs' ? tabs : content)}
                 ListHeaderComponent={
-                    <View onLayout={({ nativeEvent }) => (deskHeight.current = nativeEvent.layout.height)}>
-                        {!wide && desk}
-                    </View>
+                    <View onLayout={({ nativeEvent }) => measureDesk(nativeEvent.layout.height)}>{!wide && desk}</View>
                 }
                 stickyHeaderIndices={STICKY}
                 removeClippedSubviews={false}

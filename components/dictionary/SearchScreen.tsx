@@ -11,17 +11,20 @@ import { ShelfIndex } from './ShelfIndex';
 import { WithDictionary } from './WithDictionary';
 
 const FIRST_HITS = 3;
+const MORE_HITS = 30;
 
-type Row = { id: string } & ({ heading: HitGroup } | { hit: Hit } | { more: HitGroup });
+type Row = { id: string } & ({ heading: HitGroup } | { hit: Hit } | { more: Shelf });
 
+/** `unrolled` names a shelf once for each time that more of it was asked for. */
 function rowsOf(groups: HitGroup[], unrolled: readonly Shelf[]): Row[] {
     return groups.flatMap((group): Row[] => {
         const { shelf, hits } = group;
-        const whole = unrolled.includes(shelf) || hits.length <= FIRST_HITS + 1;
+        const shown = FIRST_HITS + MORE_HITS * unrolled.filter((other) => other === shelf).length;
+        const whole = hits.length <= shown + 1;
         return [
             { id: shelf, heading: group },
-            ...(whole ? hits : hits.slice(0, FIRST_HITS)).map((hit) => ({ id: hitId(hit), hit })),
-            ...(whole ? [] : [{ id: `more ${shelf}`, more: group }]),
+            ...(whole ? hits : hits.slice(0, shown)).map((hit) => ({ id: hitId(hit), hit })),
+            ...(whole ? [] : [{ id: `more ${shelf}`, more: shelf }]),
         ];
     });
 }
@@ -54,8 +57,8 @@ export function SearchScreen(): ReactNode {
             <Button
                 kind="third"
                 icon="chevron-down"
-                label={t('dictionary.search.showAll', { number: row.more.hits.length })}
-                onPress={() => setUnrolled([...unrolled, row.more.shelf])}
+                label={t('dictionary.search.more')}
+                onPress={() => setUnrolled([...unrolled, row.more])}
             />
         );
     };

@@ -17,13 +17,15 @@ export interface Query {
     words: string[];
 }
 
-export const NAMES = [en.names, fr.names];
+export const STRINGS = [en, fr];
+export const NAMES = STRINGS.map(({ names }) => names);
 const POINT_NAMES = NAMES.map(({ point }) => point);
 const SIGN_NAMED = new Map(NAMES.flatMap(({ sign }) => SIGNS.map((key) => [foldText(sign[key]), key] as const)));
 
 const PUNCTUATION = /[\t\n\r!-/:-@[-`{-¿\u2000-\u206f−]/g;
 const HOUSE_WORD = /^(house|maison)$/;
-const LINK_WORD = /^(in|en|dans|the|le|la|les|l|and|et)$/;
+const LINK_WORD = /^(in|en|dans|and|et)$/;
+const ARTICLE = /^(the|le|la|les|l)$/;
 const HOUSE_NUMBER = /^[hm]?(\d+)(?:st|nd|rd|th|e|er|re|ere|eme)?$/;
 const ROMAN_HOUSES = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
 /** A pasted page is searched for by its first words. */
@@ -49,23 +51,32 @@ function readPlacement(words: string[]): Headword | undefined {
     return point && headwordOf({ points: [point], sign, house });
 }
 
-/** Names with no sign between them read as A/B, or as A/B = C. */
-function withSigns(text: string, [first, ...others]: string[]): string {
-    const finished = text.replace(/[-+/=−–\s]+$/, '');
-    return /[-+/=−–—]/.test(finished) ? finished : `${first}/${others.join('=')}`;
+function readFormulaQuery(text: string): Query | undefined {
+    const reading = readTypedFormula(text);
+    if (!reading.ok) return undefined;
+    const { formula, equals } = reading.value;
+    const occupant = formula.kind === 'midpoint' ? undefined : equals?.key;
+    return { named: formulaHeadword(formula, equals?.key), occupant, words: [] };
 }
+
+/** Names with no sign between them: a placement if they make one, else A/B or A/B = C. */
+function readNames(words: string[]): Query | undefined {
+    const named = readPlacement(words);
+    if (!named) return readFormulaQuery(`${words[0]}/${words.slice(1).join('=')}`);
+    return { named, words: named.type === 'inSign' || named.type === 'inHouse' ? [] : words };
+}
+
+/** A plural also finds its singular. */
+const withoutPlural = (word: string): string => word.replace(/^(.{3,}[^s])s$/, '$1');
 
 export function readQuery(text: string): Query {
     const typed = searchable(text).split(' ').filter(Boolean).slice(0, MOST_WORDS);
-    const names = typed.filter((word) => typed.length === 1 || !LINK_WORD.test(word));
-    const reading = readTypedFormula(withSigns(text, names));
-    if (reading.ok) {
-        const { formula, equals } = reading.value;
-        const occupant = formula.kind === 'midpoint' ? undefined : equals?.key;
-        return { named: formulaHeadword(formula, equals?.key), occupant, words: [] };
-    }
-    const named = readPlacement(names);
-    if (named) return { named, words: named.type === 'inSign' || named.type === 'inHouse' ? [] : names };
-    // A plural also finds its singular.
-    return { words: (names.length > 0 ? names : typed).map((word) => word.replace(/^(.{3,}[^s])s$/, '$1')) };
+    // At the end, what looks like an article is a word being typed: `Mars in Le`.
+    const telling = typed.filter(
+        (word, place) => !LINK_WORD.test(word) && (place === typed.length - 1 || !ARTICLE.test(word)),
+    );
+    const words = telling.length > 0 ? telling : typed;
+    return (
+        readFormulaQuery(text.replace(/[-+/=−–]\s*$/, '')) ?? readNames(words) ?? { words: words.map(withoutPlural) }
+    );
 }

@@ -11,12 +11,13 @@ import {
     type EntryType,
     type Headword,
 } from '@/content/headwords';
+import { TOPIC_GROUPS } from '@/content/texts';
 import { SIGNS } from '@/hamburg/degrees';
 import { POINTS } from '@/hamburg/points';
 import type { Interpretation } from '@/records/interpretation';
 import { remembered } from '@/records/remembered';
 import { ownTextsOf } from './own-texts';
-import { NAMES, searchable, type Query } from './query';
+import { NAMES, searchable, STRINGS, type Query } from './query';
 import { branchesOf, topicsUsing, variantsOf } from './related';
 
 /** A type of entry, or the user's own texts. */
@@ -48,15 +49,23 @@ const PART_NAMES = new Map(
     ].map(([key, ...names]) => [key, searchable(names.join(' '))]),
 );
 
+const AREA_NAMES = Object.fromEntries(
+    TOPIC_GROUPS.map((group) => [
+        group,
+        searchable(STRINGS.map(({ dictionary }) => dictionary.topics.group[group]).join(' ')),
+    ]),
+);
+
 const titleOfKey = (key: string): string => key.replace(/\w+/g, (part) => PART_NAMES.get(part) ?? searchable(part));
 
 function pageOf(dictionary: Dictionary, hit: Headword): Page {
-    const written = dictionary.texts[hit.type][hit.key];
-    if (typeof written === 'string') {
-        return hit.type === 'topic'
-            ? { hit, title: searchable(written), keywords: '', body: '' }
-            : { hit, title: titleOfKey(hit.key), keywords: '', body: searchable(written) };
+    if (hit.type === 'topic') {
+        const { group } = dictionary.texts.topicFormulas[hit.key];
+        return { hit, title: searchable(dictionary.texts.topic[hit.key]), keywords: AREA_NAMES[group], body: '' };
     }
+    const written = dictionary.texts[hit.type][hit.key];
+    if (typeof written === 'string')
+        return { hit, title: titleOfKey(hit.key), keywords: '', body: searchable(written) };
     const { title, keywords = [], line = '', body } = dictionary.entry(hit);
     return {
         hit,
@@ -153,7 +162,7 @@ export function search(dictionary: Dictionary, own: readonly Interpretation[], q
     return groups;
 }
 
-/** The keys of the topics whose names hold the words, the best first. */
+/** The keys of the topics whose name or area of life holds the words, the best first. */
 export function searchTopics(dictionary: Dictionary, { named, words }: Query): string[] {
     const found =
         named && words.length === 0 ? topicsUsing(dictionary, named) : match(pagesOf(dictionary, 'topic'), words).hits;

@@ -6,7 +6,8 @@ import { loadDictionary } from '@/content/load';
 import { SIGNS } from '@/hamburg/degrees';
 import { indexDial } from '@/hamburg/dial-index';
 import { formulaFromKey } from '@/hamburg/formula';
-import { onRing, OPTIONAL_POINTS, POINTS } from '@/hamburg/points';
+import { OPTIONAL_POINTS, POINTS } from '@/hamburg/points';
+import { ringOf } from '@/test/hamburg/fixtures';
 
 test.each([
     ['moon/sun', undefined, 'sun/moon'],
@@ -76,8 +77,7 @@ test('the points lead down to every written combination, and every entry leads s
 
 test('a topic’s formula is occupied by a fourth point, or by its own third on the pair’s midpoint', () => {
     const lonsDeg = { sun: 10, moon: 30, cupido: 65.25, venus: 3, saturn: 127.5 };
-    const positions = Object.fromEntries(Object.entries(lonsDeg).map(([key, lonDeg]) => [key, { lonDeg }]));
-    const index = indexDial(onRing(positions), { dial: 90, orbDeg: 1 });
+    const index = indexDial(ringOf(lonsDeg), { dial: 90, orbDeg: 1 });
     const read = (key) => readTopicFormula(index, formulaFromKey(key), 'natal');
     const occupants = (key) => read(key).patterns.map(({ kind, points, orbDeg }) => [kind, points.at(-1).key, orbDeg]);
     expect(occupants('sun/moon')).toEqual([['midpoint', 'cupido', -0.25]]);

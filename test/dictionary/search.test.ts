@@ -35,6 +35,10 @@ test.each([
     ['Sun + Moon − Mars = Saturn', 'sun+moon-mars'],
     ['Sun + Moon', 'sun+moon-vernalPoint'],
     ['Sun − Moon', 'vernalPoint+sun-moon'],
+    ['Sun/Aries', 'vernalPoint/sun'],
+    ['Sun in Aries', 'sun:aries'],
+    ['nœud / méridien', 'midheaven/node'],
+    ['Mars in Le', 'mars:leo'],
     ['Ceres/Sun', 'sun/ceres'],
     ['Mars in Leo', 'mars:leo'],
     ['la lune en gemeaux', 'moon:gemini'],
@@ -90,7 +94,8 @@ test('own texts are found by their words, blind to case and accents, and by thei
     expect(ownIds('ither')).toBeUndefined();
 });
 
-test('topics are found by name or by formula', () => {
+test('topics are found by name, by area of life or by formula', () => {
+    expect(searchTopics(dictionaries.en, readQuery('love'))).toContain('marriage');
     expect(searchTopics(dictionaries.fr, readQuery('DEMENAG'))).toContain('movingHouse');
     expect(searchTopics(dictionaries.en, readQuery('Cupido/Venus'))).toContain('marriage');
 });

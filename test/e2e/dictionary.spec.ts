@@ -96,17 +96,25 @@ test('a topic shows what occupies its formulas in a chart', async ({ page }) => 
     await inspect(page, 'topics');
     await field(page, 'Search the topics').fill('marri');
     await row(page, 'Marriage').click();
-    await page
-        .getByRole('tabpanel')
-        .getByRole('button', { name: / − .* = / })
-        .first()
-        .click();
-    await expect(shown(page, / brings /)).toBeVisible();
-    await control(page, 'radiogroup', 'Read it from').getByRole('radio', { name: 'Cupido' }).click();
-    await expect(shown(page, 'Cupido brings a sense of belonging.')).toBeVisible();
+    await row(page, 'Venus/Cupido = Midheaven').click();
+    await expect(button(page, 'Open the entry: Venus + Cupido − Midheaven')).toBeVisible();
+    await expect(field(page, 'Pointer')).toHaveValue('3°06′13″');
     await inspect(page, 'topic');
     await button(page, 'All topics').click();
     await expect(field(page, 'Search the topics')).toHaveValue('marri');
+});
+
+test('a link to a topic opens the chart at it, and a picture turns to any of its points', async ({ page }) => {
+    await page.goto(`${momentAddress('topics')}&topic=firstDate`);
+    const picture = page
+        .getByRole('tabpanel')
+        .getByRole('button', { name: / − .* = / })
+        .first();
+    await expect(picture).toBeInViewport();
+    await picture.click();
+    await control(page, 'radiogroup', 'Read it from').getByRole('radio', { name: 'Venus' }).click();
+    await expect(shown(page, 'Venus brings affection and a wish for harmony.')).toBeVisible();
+    await inspect(page, 'turned');
 });
 
 test('the texts are fetched unasked, and then serve offline', async ({ page, context }) => {
@@ -154,4 +162,13 @@ test.describe('in French, by day, on a small phone', () => {
         await expect(shown(page, 'Composé à partir de mots-clés, comme')).toBeVisible();
         await screenshot(page, 'dictionary-fr-composed');
     });
+});
+
+test('in a wide window a long group of results unrolls by steps', async ({ page }) => {
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await page.goto('/search');
+    await searchBox(page).fill('Sun/Moon');
+    await button(page, 'Show more').click();
+    await expect(row(page, 'Sun + Moon − Mercury')).toBeVisible();
+    await screenshot(page, 'dictionary-wide');
 });

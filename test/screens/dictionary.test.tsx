@@ -1,7 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openApp } from './open-app';
 
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+async function press(name) {
+    const control = await screen.findByLabelText(name);
+    await act(async () => fireEvent.press(control));
+}
 
 test('a formula is searched for, and its entry opened', async () => {
     await openApp('/search');
