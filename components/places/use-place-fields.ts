@@ -19,7 +19,7 @@ export interface TypedPlace {
     check: () => Spot | undefined;
 }
 
-export function usePlaceFields(initial?: Spot): TypedPlace {
+export function usePlaceFields(initial?: Partial<Spot>): TypedPlace {
     const [name, setName] = useState(initial?.name);
     const [timeZone, setTimeZone] = useState(initial?.timeZone);
     const lat = useCoordinateField('lat', initial?.lat);

@@ -1,6 +1,7 @@
 /** Opens the settings and the database, side by side, and says what stands in the way. */
 import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/services';
+import { clearOutbox } from '@/services/files';
 import { StorageError } from '@/services/storage/errors';
 import { openSettings, type SettingsStore } from '@/services/storage/settings-store';
 import { openStores, type Stores } from '@/services/storage/stores';
@@ -20,6 +21,7 @@ export function useStartup(): Startup {
     const [settings, setSettings] = useState<SettingsStore>();
     const [stores, setStores] = useState<Stores>();
     const [obstacle, setObstacle] = useState<Obstacle>();
+    useEffect(() => clearOutbox(), []);
     useEffect(() => {
         Promise.all([
             openSettings(keyValue).then(setSettings),

@@ -2,6 +2,7 @@ export { default as about } from './about.json';
 export { default as chart } from './chart.json';
 export { default as charts } from './charts.json';
 export { default as common } from './common.json';
+export { default as data } from './data.json';
 export { default as dial } from './dial.json';
 export { default as dictionary } from './dictionary.json';
 export { default as eclipses } from './eclipses.json';

@@ -43,16 +43,20 @@ export type EntryFault =
     | 'noteTooLong';
 
 /** A record with only these may be taken as it is, if the user says so. */
-export type EntryDoubt = 'undecodableLetters' | 'julianDayDisagrees' | 'duplicateOfStored' | 'duplicateInFile';
+const DOUBTS = ['undecodableLetters', 'julianDayDisagrees', 'duplicateOfStored', 'duplicateInFile'] as const;
+export type EntryDoubt = (typeof DOUBTS)[number];
 
 export type EntryProblem = EntryFault | EntryDoubt;
+
+export const isDoubt = (problem: string): problem is EntryDoubt => DOUBTS.includes(problem as EntryDoubt);
 
 export interface ChartEntry extends FileRecord {
     problems: EntryProblem[];
 }
 
 export interface FileRecords {
-    records: FileRecord[];
+    /** One for each record, so that a long file can be read a little at a time. */
+    readers: (() => FileRecord)[];
     /** The numbers of the lines that belong to no record, such as a title. */
     ignoredLines: number[];
 }

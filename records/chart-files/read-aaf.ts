@@ -43,5 +43,5 @@ export function readAaf(lines: string[]): FileRecords {
         if (!record || id === 'A93' || (id === 'B93' && id in record)) gathered.push({ line, [id]: text });
         else record[id] = record[id] ? `${record[id]}\n${text}` : text;
     }
-    return { records: gathered.map(readAafRecord), ignoredLines };
+    return { readers: gathered.map((record) => () => readAafRecord(record)), ignoredLines };
 }

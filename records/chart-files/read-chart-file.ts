@@ -1,15 +1,18 @@
 /** Reads an AAF or Quick*Chart file, whatever its name, for a preview. */
+import { finish, type Task } from '@/hamburg/task';
 import type { Chart } from '../chart';
 import { checkChartCount, FileError, textOf, type FileContent } from '../file-text';
-import type { ChartEntry } from './entry';
+import type { ChartEntry, FileRecords } from './entry';
 import { AAF_MARK, readAaf } from './read-aaf';
 import { QUICK_CHART_MARK, readQuickChart } from './read-quick-chart';
-import { reviewRecords } from './review';
+import { createReviewer } from './review';
 
 const FORMATS = [
     { format: 'aaf', mark: AAF_MARK, read: readAaf },
     { format: 'qck', mark: QUICK_CHART_MARK, read: readQuickChart },
 ] as const;
+
+const RECORDS_PER_STEP = 20;
 
 export interface ChartFile {
     format: (typeof FORMATS)[number]['format'];
@@ -18,8 +21,8 @@ export interface ChartFile {
     ignoredLines: number[];
 }
 
-/** Throws a `FileError`: `tooLarge`, `tooManyCharts`, `empty` or `foreign`. */
-export function readChartFile(content: FileContent, stored: readonly Chart[]): ChartFile {
+/** Refuses a file at once, with a `FileError`, or gives the task that reads its records. */
+export function openChartFile(content: FileContent, stored: readonly Chart[]): Task<never, ChartFile> {
     const text = textOf(content);
     const found = FORMATS.find(({ mark }) => mark.test(text));
     if (!found) throw new FileError('foreign');
@@ -29,8 +32,26 @@ export function readChartFile(content: FileContent, stored: readonly Chart[]): C
     for (let count = 1; marks.test(text); count++) checkChartCount(count);
 
     const lines = text.normalize().split(/\r\n?|\n/);
-    const { records, ignoredLines } = found.read(lines.map((line) => line.trim()));
-    if (records.length === 0) throw new FileError('foreign');
-    checkChartCount(records.length);
-    return { format: found.format, entries: reviewRecords(records, stored), ignoredLines };
+    const { readers, ignoredLines } = found.read(lines.map((line) => line.trim()));
+    if (readers.length === 0) throw new FileError('foreign');
+    checkChartCount(readers.length);
+    return readEntries(found.format, { readers, ignoredLines }, stored);
+}
+
+function* readEntries(
+    format: ChartFile['format'],
+    { readers, ignoredLines }: FileRecords,
+    stored: readonly Chart[],
+): Task<never, ChartFile> {
+    const review = createReviewer(stored);
+    const entries: ChartEntry[] = [];
+    for (const read of readers) {
+        entries.push(review(read()));
+        if (entries.length % RECORDS_PER_STEP === 0) yield { progress: entries.length / readers.length };
+    }
+    return { format, entries, ignoredLines };
+}
+
+export function readChartFile(content: FileContent, stored: readonly Chart[]): ChartFile {
+    return finish(openChartFile(content, stored)).result;
 }

@@ -55,9 +55,9 @@ function readFields(text: string): EntryFields {
 }
 
 export function readQuickChart(lines: string[]): FileRecords {
-    const found: FileRecords = { records: [], ignoredLines: [] };
+    const found: FileRecords = { readers: [], ignoredLines: [] };
     lines.forEach((source, index) => {
-        if (ANY_FIELD.test(source)) found.records.push({ line: index + 1, source, fields: readFields(source) });
+        if (ANY_FIELD.test(source)) found.readers.push(() => ({ line: index + 1, source, fields: readFields(source) }));
         else if (source) found.ignoredLines.push(index + 1);
     });
     return found;

@@ -19,7 +19,7 @@ const NOTE = optional(text(LIMITS.note));
 
 const codeOf = (rule: Rule<unknown>, value: unknown): FieldProblemCode | undefined => problemsOf(rule, value)[0]?.code;
 
-function faultsOf(fields: EntryFields): EntryFault[] {
+export function faultsOf(fields: EntryFields): EntryFault[] {
     const faults: EntryFault[] = [];
     const name = codeOf(CHART_FIELDS.name, fields.name);
     const date = codeOf(ephemerisDate, fields.date);
@@ -72,10 +72,11 @@ const examine = remembered((fields: EntryFields) => {
     return { faults, identity: faults.length === 0 ? identityOf(birthOf(fields)) : undefined };
 });
 
-export function reviewRecords(records: readonly FileRecord[], stored: readonly Chart[]): ChartEntry[] {
+/** Reviews the records of one file, which it must be given in their order. */
+export function createReviewer(stored: readonly Chart[]): (record: FileRecord) => ChartEntry {
     const inStore = new Set(stored.map(storedIdentityOf));
     const inFile = new Set<string>();
-    return records.map((record) => {
+    return (record) => {
         const { name, placeName, note } = record.fields;
         const { faults, identity } = examine(record.fields);
         const problems: EntryProblem[] = [...faults];
@@ -87,7 +88,7 @@ export function reviewRecords(records: readonly FileRecord[], stored: readonly C
             inFile.add(identity);
         }
         return { ...record, problems };
-    });
+    };
 }
 
 /** Corrects the entry that starts on a line. An offset from the user, even the same one, settles its Julian day. */
@@ -102,10 +103,7 @@ export function mendEntry(
         fields: { ...entry.fields, ...corrections },
         julianDayDisagrees: entry.julianDayDisagrees && corrections.utcOffsetMinutes === undefined,
     });
-    return reviewRecords(
-        entries.map((entry) => (entry.line === line ? mended(entry) : entry)),
-        stored,
-    );
+    return entries.map((entry) => (entry.line === line ? mended(entry) : entry)).map(createReviewer(stored));
 }
 
 /** What an entry would be stored as; undefined while it has a fault. */

@@ -38,12 +38,10 @@ function recordOf(chart: Chart): string {
     return `#A93:${civil.join()}\r\n#B93:${astronomical.join()}\r\n`;
 }
 
-const isCastFromMoment = ({ kind }: Chart): boolean => kind !== 'group' && kind !== 'custom';
+/** AAF holds a moment and a place, which group and custom charts are not cast from. */
+export const fitsAaf = ({ kind }: Chart): boolean => kind !== 'group' && kind !== 'custom';
 
-/** AAF holds a moment and a place, so group and custom charts are `leftOut`. */
-export function writeAaf(charts: readonly Chart[]): { text: string; leftOut: Chart[] } {
-    return {
-        text: charts.filter(isCastFromMoment).map(recordOf).join(''),
-        leftOut: charts.filter((chart) => !isCastFromMoment(chart)),
-    };
+/** Leaves out the charts that do not fit. */
+export function writeAaf(charts: readonly Chart[]): string {
+    return charts.filter(fitsAaf).map(recordOf).join('');
 }
