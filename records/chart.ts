@@ -27,6 +27,9 @@ export type ChartKind = (typeof CHART_KINDS)[number];
 export const GROUP_MODES = ['composite', 'overlay'] as const;
 export type GroupMode = (typeof GROUP_MODES)[number];
 
+/** The school's own. */
+export const DEFAULT_HOUSE_SYSTEM: HouseSystem = 'meridian';
+
 /** What a clock showed. */
 export interface ClockMoment {
     /** `1990-06-15T14:30:00`, Gregorian. */
@@ -108,6 +111,8 @@ export function jdUtOf({
     const atNoon = timeUnknown && kind !== 'return';
     return jdUtFromClock(atNoon ? `${datetimeLocal.slice(0, 10)}T12:00:00` : datetimeLocal, utcOffsetMinutes);
 }
+
+export const isCastFromMoment = ({ kind }: Chart): boolean => kind !== 'group' && kind !== 'custom';
 
 /** A group that deletions have left with too few members. It stays stored, to be repaired. */
 export function isInvalidGroup({ kind, memberIds }: Chart): boolean {

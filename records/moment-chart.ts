@@ -1,6 +1,6 @@
 /** Between charts and places. */
 import { clockFromJdUt } from '@/astronomy/calendar';
-import type { Chart } from './chart';
+import { DEFAULT_HOUSE_SYSTEM, type Chart } from './chart';
 import { LIMITS } from './limits';
 import type { Place } from './place';
 import { offsetAt } from './zones';
@@ -27,7 +27,7 @@ export function momentChart(name: string, jdUt: number, place: Place): Chart {
         lon: place.lon,
         timeZone: place.timeZone,
         offsetTyped: !place.timeZone,
-        houseSystem: 'meridian',
+        houseSystem: DEFAULT_HOUSE_SYSTEM,
         memberIds: [],
     };
 }

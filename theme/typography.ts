@@ -7,6 +7,12 @@ export const font = {
     sansBold: 'Manrope_600SemiBold',
 } as const;
 
+/** For shared files, which carry no font: the app's own where the reader has them, else their nearest kin. */
+export const fileFont = {
+    serif: "'Noto Serif', Georgia, serif",
+    sans: "Manrope, 'Avenir Next', 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
+} as const;
+
 export const typography = {
     display: { fontFamily: font.serif, fontSize: 38, lineHeight: 46 },
     title: { fontFamily: font.serif, fontSize: 28, lineHeight: 36 },

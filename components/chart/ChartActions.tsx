@@ -7,17 +7,16 @@ import { useToast } from '@/contexts/toast';
 import { useWrite } from '@/hooks/use-write';
 import type { Chart } from '@/records/chart';
 import { chartHref } from './chart-links';
-import { CHART_TOOLS } from './chart-tools';
+import { CHART_TOOLS, type ChartState } from './chart-tools';
 
-interface ChartActionsProps {
+interface ChartActionsProps extends ChartState {
     chart: Chart;
-    saved: boolean;
     /** A tab stays where it is, and the chart saved from it opens in front. */
     onTab?: boolean;
 }
 
 /** The buttons in a chart's header: save it if it is not saved, and the tools that work on it. */
-export function ChartActions({ chart, saved, onTab }: ChartActionsProps): ReactNode {
+export function ChartActions({ chart, saved, memberIds, onTab }: ChartActionsProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
     const { charts } = useStores();
@@ -51,7 +50,7 @@ export function ChartActions({ chart, saved, onTab }: ChartActionsProps): ReactN
                             detail={detailKey && t(detailKey)}
                             onPress={() => {
                                 setOpen(false);
-                                router.push(href(chart));
+                                router.push(href(chart, { saved, memberIds }));
                             }}
                         />
                     ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MINUTES_PER_DAY } from '@/astronomy/calendar';
 import { Notice, Text } from '@/components/ui';
 import { formatOrb } from '@/hamburg/degrees';
+import { chartCautions } from './chart-cautions';
 import { OrbitNotices } from './OrbitNotices';
 import { useWorkspace } from './workspace-context';
 
@@ -22,12 +23,9 @@ export function ChartNotices(): ReactNode {
                 </Text>
             )}
             <OrbitNotices smallBodies={horoscope.smallBodies} />
-            {chart.timeUnknown && (
-                <Notice text={t(chart.kind === 'return' ? 'returns.chartTimeUnknown' : 'chart.timeUnknown')} />
-            )}
-            {horoscope.fellBackToEqual && (
-                <Notice text={t('chart.highLatitude', { system: t(`names.houseSystem.${chart.houseSystem}`) })} />
-            )}
+            {chartCautions(t, chart, horoscope).map((text) => (
+                <Notice key={text} text={text} />
+            ))}
         </>
     );
 }

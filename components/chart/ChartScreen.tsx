@@ -43,7 +43,7 @@ function OpenChart({ chart, saved, panelKey }: { chart: Chart; saved: boolean; p
             title={chart.name}
             subtitle={chartSummary(t, chart)}
             help={t('chart.help', { returnObjects: true })}
-            actions={<ChartActions chart={chart} saved={saved} />}
+            actions={<ChartActions chart={chart} saved={saved} memberIds={memberIds} />}
             scroll={false}
             plain
         >

@@ -7,6 +7,7 @@ import { DialTrack } from '@/components/dial/DialTrack';
 import { PointerControls } from '@/components/dial/PointerControls';
 import { useSettings } from '@/contexts/settings';
 import { pointPattern, type Pattern } from '@/hamburg/pattern';
+import { housesOnDial } from './chart-rings';
 import { ChartNotices } from './ChartNotices';
 import { OrbButton } from './OrbButton';
 import { PointsButton } from './PointsButton';
@@ -40,14 +41,7 @@ function DialStage({ side }: { side: number }): ReactNode {
     const { selected, select } = useSelection();
     const { tooltipOn } = useSettings();
     const [tapped, setTapped] = useState<Pattern>();
-    const turnedCuspsDeg = houseView && horoscope.hamburgCuspsDeg[houseView];
-    const model = layOutDial({
-        side,
-        dial,
-        rings,
-        cuspsDeg: turnedCuspsDeg ?? horoscope.cuspsDeg,
-        turned: !!turnedCuspsDeg,
-    });
+    const model = layOutDial({ side, dial, rings, ...housesOnDial(horoscope, houseView) });
 
     const onTap = (glyph?: PlacedGlyph): void => {
         const pattern = glyph && pointPattern(glyph.point);

@@ -1,10 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { useWindowDimensions, type FlatList } from 'react-native';
 import type { DialRing } from '@/components/dial/dial-model';
-import { indexDial } from '@/hamburg/dial-index';
-import { orbScale } from '@/hamburg/dials';
 import type { Chart } from '@/records/chart';
 import { size } from '@/theme';
+import { indexRings } from './chart-rings';
 import type { ChartHoroscope } from './use-horoscope';
 import { useSelectionState } from './use-selection-state';
 import { SelectionContext, WorkspaceContext, type ViewControl } from './workspace-context';
@@ -25,12 +24,7 @@ export function Workspace({ chart, horoscope, rings, control, ...parts }: Worksp
     const wide = width >= size.wide || width > height;
     const scroller = useRef<FlatList<string>>(null);
     const points = rings.flatMap((ring) => ring.points);
-    const index = indexDial(points, {
-        dial,
-        orbDeg: orbDeg * orbScale(dial),
-        crossArms,
-        acrossRings: rings.length > 1,
-    });
+    const index = indexRings(rings, { dial, orbDeg, crossArms });
     const selection = useSelectionState(index, control.pointer);
     const showDial = (): void => scroller.current?.scrollToOffset({ offset: 0 });
     return (

@@ -1,9 +1,13 @@
 /** The rings that a chart puts on the dial: its own, or for an overlay one for each member shown. */
-import type { DialRing } from '@/components/dial/dial-model';
+import type { DialPlan, DialRing } from '@/components/dial/dial-model';
+import { indexDial, type DialIndex } from '@/hamburg/dial-index';
+import { orbScale } from '@/hamburg/dials';
+import type { Horoscope } from '@/hamburg/horoscope';
 import { NATAL_RING, onRing, type PointKey } from '@/hamburg/points';
 import type { Chart } from '@/records/chart';
 import type { Palette } from '@/theme';
 import type { ChartHoroscope, Member } from './use-horoscope';
+import type { ChartView } from './workspace-context';
 
 export const MOST_RINGS = 3;
 
@@ -48,4 +52,22 @@ export function chartRings(
         });
     }
     return { horoscope: { ...horoscope, ...shown[0].horoscope, cuspsDeg: shown[0].horoscope.cuspsDeg }, rings };
+}
+
+/** With more than one ring, the lists keep to what joins different rings. */
+export function indexRings(
+    rings: readonly DialRing[],
+    { dial, orbDeg, crossArms }: Pick<ChartView, 'dial' | 'orbDeg' | 'crossArms'>,
+): DialIndex {
+    const points = rings.flatMap((ring) => ring.points);
+    return indexDial(points, { dial, orbDeg: orbDeg * orbScale(dial), crossArms, acrossRings: rings.length > 1 });
+}
+
+/** The chart's own houses, unless the dial is turned to one of the school's systems. */
+export function housesOnDial(
+    horoscope: Horoscope,
+    houseView: ChartView['houseView'],
+): Pick<DialPlan, 'cuspsDeg' | 'turned'> {
+    const turnedCuspsDeg = houseView && horoscope.hamburgCuspsDeg[houseView];
+    return { cuspsDeg: turnedCuspsDeg ?? horoscope.cuspsDeg, turned: !!turnedCuspsDeg };
 }

@@ -6,12 +6,18 @@ import { hasReturns } from '@/components/returns/return-charts';
 import type { IconName } from '@/components/ui';
 import { hasOwnPoints, type Chart } from '@/records/chart';
 
+export interface ChartState {
+    saved: boolean;
+    /** The members of an overlay that were chosen for the dial. */
+    memberIds?: readonly string[];
+}
+
 interface ChartTool {
     icon: IconName;
     labelKey: ParseKeys;
     detailKey?: ParseKeys;
     offered: (chart: Chart, saved: boolean) => boolean;
-    href: (chart: Chart) => Href;
+    href: (chart: Chart, state: ChartState) => Href;
 }
 
 export const CHART_TOOLS: readonly ChartTool[] = [
@@ -36,5 +42,15 @@ export const CHART_TOOLS: readonly ChartTool[] = [
         detailKey: 'editor.customCopyDetail',
         offered: (chart, saved) => saved && hasOwnPoints(chart),
         href: customCopyHref,
+    },
+    {
+        icon: 'share-2',
+        labelKey: 'share.title',
+        detailKey: 'share.detail',
+        offered: (chart) => !isInvalidGroup(chart),
+        href: (chart, { saved, memberIds }) => ({
+            pathname: '/share/[id]',
+            params: { id: chart.id, moment: saved ? undefined : JSON.stringify(chart), members: memberIds?.join() },
+        }),
     },
 ];

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ChartsPicker } from '@/components/charts/ChartPicker';
 import { Button, Choice, Notice } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
-import { fitsAaf, writeAaf } from '@/records/chart-files/write-aaf';
+import { isCastFromMoment } from '@/records/chart';
+import { writeAaf } from '@/records/chart-files/write-aaf';
 import { counted, shortList } from './counts';
 import { Offer } from './Offer';
 import { useHandOver } from './use-hand-over';
@@ -20,7 +21,7 @@ export function AafExport(): ReactNode {
     const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
     const [chosenIds, setChosenIds] = useState<string[]>([]);
     const wanted = scope === 'all' ? all : all.filter(({ id }) => chosenIds.includes(id));
-    const leftOut = wanted.filter((chart) => !fitsAaf(chart)).map(({ name }) => name);
+    const leftOut = wanted.filter((chart) => !isCastFromMoment(chart)).map(({ name }) => name);
     const count = wanted.length - leftOut.length;
 
     const send = (): Promise<void> =>
@@ -42,10 +43,20 @@ export function AafExport(): ReactNode {
                 />
             )}
             {scope === 'chosen' && (
-                <ChartsPicker label={t('data.export.scope')} chosenIds={chosenIds} onChange={setChosenIds} max={all.length} />
+                <ChartsPicker
+                    label={t('data.export.scope')}
+                    chosenIds={chosenIds}
+                    onChange={setChosenIds}
+                    max={all.length}
+                />
             )}
             {leftOut.length > 0 && <Notice text={t('data.export.leftOut', { names: shortList(t, leftOut) })} />}
-            <Button kind="second" label={t('data.export.send', counted(t, count))} onPress={send} disabled={count === 0} />
+            <Button
+                kind="second"
+                label={t('data.export.send', counted(t, count))}
+                onPress={send}
+                disabled={count === 0}
+            />
         </Offer>
     );
 }

@@ -48,7 +48,14 @@ export function BackupScreen(): ReactNode {
     };
 
     if (plan) {
-        return <RestorePreview plan={plan} userData={userData} onRestored={() => close(true)} onClose={() => close(false)} />;
+        return (
+            <RestorePreview
+                plan={plan}
+                userData={userData}
+                onRestored={() => close(true)}
+                onClose={() => close(false)}
+            />
+        );
     }
     return (
         <Screen title={t('data.backup.title')} help={t('data.backup.help', { returnObjects: true })}>

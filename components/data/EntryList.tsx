@@ -6,7 +6,16 @@ import { isDoubt, type ChartEntry } from '@/records/chart-files/entry';
 import { countText, shortList } from './counts';
 import { problemsText } from './entry-text';
 import { EntryRow } from './EntryRow';
-import { filterCounts, filterEntries, isAcceptedInAll, isTaken, toggled, withDoubt, type Choices, type EntryFilter } from './import-choices';
+import {
+    filterCounts,
+    filterEntries,
+    isAcceptedInAll,
+    isTaken,
+    toggled,
+    withDoubt,
+    type Choices,
+    type EntryFilter,
+} from './import-choices';
 import { Tally } from './Tally';
 
 interface EntryListProps {
@@ -19,7 +28,15 @@ interface EntryListProps {
     onMend: (entry: ChartEntry) => void;
 }
 
-export function EntryList({ entries, ignoredLines, choices, takenCount, disabled, onChoose, onMend }: EntryListProps): ReactNode {
+export function EntryList({
+    entries,
+    ignoredLines,
+    choices,
+    takenCount,
+    disabled,
+    onChoose,
+    onMend,
+}: EntryListProps): ReactNode {
     const { t } = useTranslation();
     const [wanted, setWanted] = useState<EntryFilter>('all');
     const counts = useMemo(() => filterCounts(entries), [entries]);
@@ -42,10 +59,22 @@ export function EntryList({ entries, ignoredLines, choices, takenCount, disabled
                 ]}
             />
             {ignoredLines.length > 0 && (
-                <Notice text={t('data.import.ignoredLines', { count: ignoredLines.length, lines: shortList(t, ignoredLines) })} />
+                <Notice
+                    text={t('data.import.ignoredLines', {
+                        count: ignoredLines.length,
+                        lines: shortList(t, ignoredLines),
+                    })}
+                />
             )}
             {counts.has('flagged') && (
-                <Choice bare scroll label={t('data.import.show')} options={options} value={filter} onChange={setWanted} />
+                <Choice
+                    bare
+                    scroll
+                    label={t('data.import.show')}
+                    options={options}
+                    value={filter}
+                    onChange={setWanted}
+                />
             )}
             {isDoubt(filter) && !disabled && (
                 <SwitchRow
@@ -63,7 +92,13 @@ export function EntryList({ entries, ignoredLines, choices, takenCount, disabled
             data={shown}
             keyExtractor={({ line }) => String(line)}
             renderItem={({ item }) => (
-                <EntryRow entry={item} taken={isTaken(item, choices)} disabled={disabled} onToggle={toggle} onMend={onMend} />
+                <EntryRow
+                    entry={item}
+                    taken={isTaken(item, choices)}
+                    disabled={disabled}
+                    onToggle={toggle}
+                    onMend={onMend}
+                />
             )}
         />
     );

@@ -62,7 +62,12 @@ export function EntryRow({ entry, taken, disabled, onToggle, onMend }: EntryRowP
                     )}
                 </Column>
             </Touch>
-            <IconButton icon="edit-2" label={t('data.mend.open', { name })} disabled={disabled} onPress={() => onMend(entry)} />
+            <IconButton
+                icon="edit-2"
+                label={t('data.mend.open', { name })}
+                disabled={disabled}
+                onPress={() => onMend(entry)}
+            />
         </Inline>
     );
 }

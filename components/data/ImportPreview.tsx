@@ -47,8 +47,16 @@ export function ImportPreview({ file, hasTypedText, onClose, onImported }: Impor
     };
     const importTaken = (): Promise<void> =>
         start(
-            (options) => charts.importAll(taken.flatMap((entry) => importOf(entry, DEFAULT_HOUSE_SYSTEM) ?? []), options),
-            () => onImported({ importedCount: taken.length, skipped: entries.filter((entry) => !isTaken(entry, choices)) }),
+            (options) =>
+                charts.importAll(
+                    taken.flatMap((entry) => importOf(entry, DEFAULT_HOUSE_SYSTEM) ?? []),
+                    options,
+                ),
+            () =>
+                onImported({
+                    importedCount: taken.length,
+                    skipped: entries.filter((entry) => !isTaken(entry, choices)),
+                }),
         );
 
     return (
@@ -62,7 +70,11 @@ export function ImportPreview({ file, hasTypedText, onClose, onImported }: Impor
                 writing ? (
                     <Underway label={t('data.import.underway')} progress={progress} onCancel={cancel} />
                 ) : (
-                    <Button label={t('data.import.apply', counted(t, taken.length))} onPress={importTaken} disabled={taken.length === 0} />
+                    <Button
+                        label={t('data.import.apply', counted(t, taken.length))}
+                        onPress={importTaken}
+                        disabled={taken.length === 0}
+                    />
                 )
             }
         >
@@ -75,7 +87,13 @@ export function ImportPreview({ file, hasTypedText, onClose, onImported }: Impor
                 onChoose={setChoices}
                 onMend={setMending}
             />
-            {mending && <MendDialog entry={mending} onMend={(fields) => mend(mending, fields)} onCancel={() => setMending(undefined)} />}
+            {mending && (
+                <MendDialog
+                    entry={mending}
+                    onMend={(fields) => mend(mending, fields)}
+                    onCancel={() => setMending(undefined)}
+                />
+            )}
             {guard.question}
         </Screen>
     );

@@ -20,7 +20,14 @@ export function ImportScreen(): ReactNode {
 
     if (!file) return <ImportSource pasted={pasted} onPaste={setPasted} onRead={setFile} />;
     if (!outcome) {
-        return <ImportPreview file={file} hasTypedText={pasted !== ''} onClose={() => setFile(undefined)} onImported={setOutcome} />;
+        return (
+            <ImportPreview
+                file={file}
+                hasTypedText={pasted !== ''}
+                onClose={() => setFile(undefined)}
+                onImported={setOutcome}
+            />
+        );
     }
 
     const { importedCount, skipped } = outcome;

@@ -46,14 +46,23 @@ export function ImportSource({ pasted, onPaste, onRead }: ImportSourceProps): Re
                 status === 'running' ? (
                     <Underway label={t('data.import.reading')} progress={progress} onCancel={cancel} />
                 ) : (
-                    hasText && <Button label={t('data.import.paste.read')} onPress={() => read('pasted', Promise.resolve(pasted))} />
+                    hasText && (
+                        <Button
+                            label={t('data.import.paste.read')}
+                            onPress={() => read('pasted', Promise.resolve(pasted))}
+                        />
+                    )
                 )
             }
         >
             {status === 'failed' && <Notice kind="error" text={t('data.file.unreadable')} />}
             <Offer icon="file-text" title={t('data.import.file.title')} text={t('data.import.file.text')}>
                 {!!problems.file && <Notice kind="error" text={problems.file} />}
-                <Button kind={hasText ? 'second' : 'main'} label={t('data.import.file.choose')} onPress={() => read('file', pickFile())} />
+                <Button
+                    kind={hasText ? 'second' : 'main'}
+                    label={t('data.import.file.choose')}
+                    onPress={() => read('file', pickFile())}
+                />
             </Offer>
             <Offer icon="clipboard" title={t('data.import.paste.title')} text={t('data.import.paste.text')}>
                 <Field

@@ -22,13 +22,21 @@ export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactN
     const { t } = useTranslation();
     const form = useMendForm(entry.fields);
     const errorOf = (...own: EntryFault[]): string =>
-        problemsText(t, own.filter((fault) => form.shownFaults.includes(fault)));
+        problemsText(
+            t,
+            own.filter((fault) => form.shownFaults.includes(fault)),
+        );
     const confirm = (): void => {
         const fields = form.check();
         if (fields) onMend(fields);
     };
     return (
-        <Dialog title={t('data.mend.title', { line: entry.line })} confirmLabel={t('common.apply')} onConfirm={confirm} onCancel={onCancel}>
+        <Dialog
+            title={t('data.mend.title', { line: entry.line })}
+            confirmLabel={t('common.apply')}
+            onConfirm={confirm}
+            onCancel={onCancel}
+        >
             <Notice text={problemsText(t, entry.problems) || t('data.mend.source')}>
                 <Text variant="caption" tone="quiet" numberOfLines={8} selectable>
                     {entry.source}
@@ -45,7 +53,11 @@ export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactN
                 <DateField field={form.date} error={errorOf('dateOutOfRange')} />
                 {!form.timeUnknown && <TimeField field={form.time} />}
             </FieldRow>
-            <SwitchRow label={t('data.mend.timeUnknown')} value={form.timeUnknown} onChange={(timeUnknown) => form.change({ timeUnknown })} />
+            <SwitchRow
+                label={t('data.mend.timeUnknown')}
+                value={form.timeUnknown}
+                onChange={(timeUnknown) => form.change({ timeUnknown })}
+            />
             <PlaceFields place={form.place} />
             <Offset form={form} julianDayMinutes={entry.julianDayOffsetMinutes} />
             {!!entry.fields.note && (

@@ -10,8 +10,21 @@ export function Tally({ counts }: { counts: readonly { label: string; count: num
         <Card>
             <Inline gap="xs" top>
                 {counts.map(({ label, count }, place) => (
-                    <Column key={label} accessible role="group" aria-label={`${label}: ${count}`} gap="none" fill centred>
-                        <Text variant="title" tone={place === 0 ? 'gold' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+                    <Column
+                        key={label}
+                        accessible
+                        role="group"
+                        aria-label={`${label}: ${count}`}
+                        gap="none"
+                        fill
+                        centred
+                    >
+                        <Text
+                            variant="title"
+                            tone={place === 0 ? 'gold' : 'text'}
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                        >
                             {countText(t, count)}
                         </Text>
                         <Text variant="caption" tone="quiet" centred>

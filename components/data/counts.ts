@@ -16,5 +16,7 @@ export function counted(t: TFunction, count: number): { count: number; number: s
 /** The first few items, and how many more there are. */
 export function shortList(t: TFunction, items: readonly (string | number)[], separator = ', '): string {
     const list = items.slice(0, MOST_LISTED).join(separator);
-    return items.length > MOST_LISTED ? t('data.andMore', { list, number: countText(t, items.length - MOST_LISTED) }) : list;
+    return items.length > MOST_LISTED
+        ? t('data.andMore', { list, number: countText(t, items.length - MOST_LISTED) })
+        : list;
 }

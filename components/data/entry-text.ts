@@ -29,5 +29,7 @@ export function whereText({ placeName, lat, lon }: EntryFields): string {
 }
 
 export function problemsText(t: TFunction, problems: readonly EntryProblem[]): string {
-    return dotted(...problems.map((problem) => t(`data.problem.${problem}`, { max: countText(t, LONGEST[problem] ?? 0) })));
+    return dotted(
+        ...problems.map((problem) => t(`data.problem.${problem}`, { max: countText(t, LONGEST[problem] ?? 0) })),
+    );
 }

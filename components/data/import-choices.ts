@@ -25,7 +25,12 @@ export function isAcceptedInAll(entries: readonly ChartEntry[], doubt: EntryDoub
 }
 
 /** Accepts one doubt in many entries, or takes that back. Their other problems still hold them out. */
-export function withDoubt(choices: Choices, entries: readonly ChartEntry[], doubt: EntryDoubt, accepted: boolean): Choices {
+export function withDoubt(
+    choices: Choices,
+    entries: readonly ChartEntry[],
+    doubt: EntryDoubt,
+    accepted: boolean,
+): Choices {
     const next = new Map(choices);
     for (const entry of entries) {
         const others = acceptedOf(entry, choices).filter((problem) => problem !== doubt);

@@ -58,7 +58,11 @@ export function restoreRows(t: TFunction, { backup, tables, settings }: RestoreP
 
     const rows = TABLE_NAMES.map((table) => {
         const { added, changed, newer } = tables[table];
-        return rowOf(table, { added: added.map(nameOf), changed: changed.map(storedNameOf), newer: newer.map(storedNameOf) });
+        return rowOf(table, {
+            added: added.map(nameOf),
+            changed: changed.map(storedNameOf),
+            newer: newer.map(storedNameOf),
+        });
     });
     rows.push(rowOf('settings', { added: [], changed: settingNames('changed'), newer: settingNames('newer') }));
     return rows.filter(({ parts }) => parts.length > 0);

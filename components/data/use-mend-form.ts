@@ -27,7 +27,11 @@ export interface MendForm extends PlainFields {
 }
 
 export function useMendForm(given: EntryFields): MendForm {
-    const [plain, setPlain] = useState({ name: given.name ?? '', note: given.note ?? '', timeUnknown: given.timeUnknown });
+    const [plain, setPlain] = useState({
+        name: given.name ?? '',
+        note: given.note ?? '',
+        timeUnknown: given.timeUnknown,
+    });
     const [submitted, setSubmitted] = useState(false);
     const date = useDateField(given.date);
     const time = useTimeField(given.time);
@@ -35,7 +39,10 @@ export function useMendForm(given: EntryFields): MendForm {
     const offset = useOffsetField(given.utcOffsetMinutes);
 
     const clock = plain.timeUnknown ? '12:00:00' : time.value;
-    const zone = place.value && date.value && clock ? offsetsOfClock({ ...place.value, utcOffsetMinutes: 0 }, `${date.value}T${clock}`).offsets : [];
+    const zone =
+        place.value && date.value && clock
+            ? offsetsOfClock({ ...place.value, utcOffsetMinutes: 0 }, `${date.value}T${clock}`).offsets
+            : [];
     const townOffsetsMinutes = zone.filter(({ source }) => source !== 'fixed').map((each) => each.utcOffsetMinutes);
     const followsTown = offset.problem === 'empty' && townOffsetsMinutes.length === 1;
     const fields: EntryFields = {

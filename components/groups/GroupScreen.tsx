@@ -10,11 +10,11 @@ import { DeadEnd } from '@/components/shell/DeadEnd';
 import { Button, Card, Choice, EmptyState, Field, Notice, Screen, Text } from '@/components/ui';
 import { useStored, useStores } from '@/contexts/stores';
 import { useWrite } from '@/hooks/use-write';
-import { GROUP_MODES, type Chart } from '@/records/chart';
+import { GROUP_MODES, DEFAULT_HOUSE_SYSTEM, type Chart } from '@/records/chart';
 import { groupChart, type GroupChoices } from '@/records/group-chart';
 import { LIMITS } from '@/records/limits';
 
-const NEW_GROUP: GroupChoices = { name: '', groupMode: 'composite', houseSystem: 'meridian', memberIds: [] };
+const NEW_GROUP: GroupChoices = { name: '', groupMode: 'composite', houseSystem: DEFAULT_HOUSE_SYSTEM, memberIds: [] };
 
 const canJoin = ({ kind }: Chart): boolean => kind !== 'group';
 

@@ -18,5 +18,6 @@ export { default as quiz } from './quiz.json';
 export { default as reading } from './reading.json';
 export { default as returns } from './returns.json';
 export { default as settings } from './settings.json';
+export { default as share } from './share.json';
 export { default as shell } from './shell.json';
 export { default as today } from './today.json';

@@ -1,5 +1,5 @@
 /** Writes charts as AAF, with no byte-order mark and only the blocks that every reader accepts. */
-import { jdUtOf, type Chart } from '../chart';
+import { isCastFromMoment, jdUtOf, type Chart } from '../chart';
 import { FIELD_COMMA, UNKNOWN } from './aaf-record';
 import { oneLine, twoDigits } from './notation';
 
@@ -38,10 +38,7 @@ function recordOf(chart: Chart): string {
     return `#A93:${civil.join()}\r\n#B93:${astronomical.join()}\r\n`;
 }
 
-/** AAF holds a moment and a place, which group and custom charts are not cast from. */
-export const fitsAaf = ({ kind }: Chart): boolean => kind !== 'group' && kind !== 'custom';
-
-/** Leaves out the charts that do not fit. */
+/** AAF holds a moment and a place, so group and custom charts are left out. */
 export function writeAaf(charts: readonly Chart[]): string {
-    return charts.filter(fitsAaf).map(recordOf).join('');
+    return charts.filter(isCastFromMoment).map(recordOf).join('');
 }
