@@ -28,6 +28,11 @@ export function ChartsScreen(): ReactNode {
                     <Headline title={t('shell.tabs.index')} lead={t('charts.lead')} />
                     <EmptyState title={t('charts.empty.title')} text={t('charts.empty.text')}>
                         {newChart}
+                        <Button
+                            kind="second"
+                            label={t('data.import.title')}
+                            onPress={() => router.navigate('/import')}
+                        />
                     </EmptyState>
                 </>
             ) : (
@@ -79,6 +84,12 @@ function ChartCards({ charts }: { charts: readonly Chart[] }): ReactNode {
                                     icon="users"
                                     label={t('groups.new')}
                                     onPress={() => router.navigate('/group')}
+                                />
+                                <Button
+                                    kind="third"
+                                    icon="download"
+                                    label={t('data.import.short')}
+                                    onPress={() => router.navigate('/import')}
                                 />
                             </Inline>
                             <ChartFilter text={filter} onType={setFilter} />

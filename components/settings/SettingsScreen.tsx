@@ -49,6 +49,18 @@ export function SettingsScreen(): ReactNode {
             </Card>
             <Card label={t('settings.data')}>
                 <LinkRow
+                    icon="archive"
+                    label={t('data.backup.title')}
+                    detail={t('data.backup.detail')}
+                    onPress={() => router.navigate('/backup')}
+                />
+                <LinkRow
+                    icon="download"
+                    label={t('data.import.title')}
+                    detail={t('data.import.detail')}
+                    onPress={() => router.navigate('/import')}
+                />
+                <LinkRow
                     icon="info"
                     label={t('about.title')}
                     detail={t('about.detail')}

@@ -225,7 +225,7 @@ describe('export', () => {
         const spaced = (text) => text?.replace(/\s+/g, ' ').trim();
         fc.assert(
             fc.property(charts, (original) => {
-                const entries = entriesOf(writeAaf([original]).text);
+                const entries = entriesOf(writeAaf([original]));
                 expect(entries).toMatchObject([{ problems: [] }]);
                 const { chart } = importOf(entries[0], 'koch');
                 const { kind, timeUnknown, name, placeName } = original;
