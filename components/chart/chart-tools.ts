@@ -47,7 +47,7 @@ export const CHART_TOOLS: readonly ChartTool[] = [
         icon: 'share-2',
         labelKey: 'share.title',
         detailKey: 'share.detail',
-        offered: (chart) => !isInvalidGroup(chart),
+        offered: () => true,
         href: (chart, { saved, memberIds }) => ({
             pathname: '/share/[id]',
             params: { id: chart.id, moment: saved ? undefined : JSON.stringify(chart), members: memberIds?.join() },
