@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartPicker } from '@/components/charts/ChartPicker';
 import { DateRangeFields, useDateRange } from '@/components/form/DateRangeFields';
-import { Card, Choice, EmptyState, List, Screen, SwitchRow } from '@/components/ui';
+import { Choice, Column, EmptyState, List, Screen, SwitchRow } from '@/components/ui';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { moonEventsBetween, type MoonEvent } from '@/hamburg/moon-events';
 import { useDefaultPlace } from '@/hooks/use-default-place';
@@ -39,7 +39,7 @@ export function EclipsesScreen(): ReactNode {
     const emptiness = range.value ? 'none' : 'noRange';
     const form = (
         <>
-            <Card>
+            <Column gap="sm">
                 <DateRangeFields range={range} />
                 <PlacePicker value={place} onChange={setPlace} />
                 <ChartPicker
@@ -52,7 +52,7 @@ export function EclipsesScreen(): ReactNode {
                 {contactsAt && (
                     <SwitchRow label={t('eclipses.touchingOnly')} value={touchingOnly} onChange={setTouchingOnly} />
                 )}
-            </Card>
+            </Column>
             <Choice
                 label={t('eclipses.show')}
                 options={FILTERS.map((value) => ({ value, label: t(`eclipses.filter.${value}`) }))}

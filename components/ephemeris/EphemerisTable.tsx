@@ -96,7 +96,7 @@ function Row({ clock, columns, width, scrolled, describe }: RowProps): ReactNode
             <DateCell scrolled={scrolled} text={dateText(t, clock, 'shortMonth')} />
             {cells.map((cell, column) => (
                 <View key={column} style={[styles.cell, { width }]}>
-                    <Text variant="figure" tone={cell?.retrograde ? 'error' : 'text'}>
+                    <Text variant="caption" tone={cell?.retrograde ? 'error' : 'text'}>
                         {cell?.retrograde && `${t('names.retrogradeMark')} `}
                         {cell?.degrees ?? '–'}
                     </Text>
@@ -125,7 +125,7 @@ const useStyles = themedStyles((palette) => ({
     grow: { flexGrow: 1 },
     row: { flexDirection: 'row', borderBottomWidth: size.line, borderBottomColor: palette.hairline },
     header: { backgroundColor: palette.card },
-    heading: { alignItems: 'center', paddingVertical: space.sm, paddingLeft: space.lg },
+    heading: { alignItems: 'center', paddingVertical: space.sm, paddingLeft: space.sm },
     date: {
         zIndex: 1,
         alignItems: 'flex-end',

@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSupportedDate } from '@/astronomy/calendar';
 import { chartHref } from '@/components/chart/chart-links';
-import { Button, Card, Column, Inline, Notice, Text, Tile } from '@/components/ui';
+import { Button, Card, Column, Glyph, Inline, Notice, Text } from '@/components/ui';
 import { useStored, useStores } from '@/contexts/stores';
 import { useToast } from '@/contexts/toast';
 import type { Luminary } from '@/hamburg/returns';
+import { trackOf, type CastPoint } from '@/hamburg/tracks';
 import { useWrite } from '@/hooks/use-write';
-import { dateText, exactTimeText } from '@/i18n/format';
-import type { Chart } from '@/records/chart';
-import { positionLines } from './position-lines';
+import { dateText, exactTimeText, longitudeText, pointName } from '@/i18n/format';
+import { jdUtOf, type Chart } from '@/records/chart';
 import { isSameReturn } from './return-charts';
 
 interface ReturnCardProps {
@@ -30,6 +30,7 @@ export function ReturnCard({ chart, body, first }: ReturnCardProps): ReactNode {
     const [saving, setSaving] = useState(false);
     const saved = useStored((stores) => stores.charts.all()).find((other) => isSameReturn(other, chart));
     const date = dateText(t, chart.datetimeLocal);
+    const keys: CastPoint[] = chart.timeUnknown ? [body] : [body, 'midheaven', 'ascendant'];
 
     const open = async (): Promise<void> => {
         if (saved) return router.navigate(chartHref(saved.id));
@@ -45,18 +46,23 @@ export function ReturnCard({ chart, body, first }: ReturnCardProps): ReactNode {
     }
     return (
         <Card>
-            <Inline gap="md">
-                <Tile glyphs={[body]} />
-                <Column gap="none" fill>
-                    <Text variant="name">{date}</Text>
-                    <Text variant="figure" tone="gold">
-                        {chart.timeUnknown ? t('names.timeUnknown') : exactTimeText(chart)}
-                    </Text>
-                </Column>
-            </Inline>
-            <Text variant="small" tone="reading">
-                {positionLines(t, chart, [body, 'midheaven', 'ascendant']).join('\n')}
-            </Text>
+            <Column gap="none">
+                <Text variant="title">{date}</Text>
+                <Text variant="figure" tone="gold">
+                    {chart.timeUnknown ? t('names.timeUnknown') : exactTimeText(chart)}
+                </Text>
+            </Column>
+            <Column gap="xs">
+                {keys.map((key) => (
+                    <Inline key={key}>
+                        <Glyph name={key} />
+                        <Text variant="small" tone="reading" fill>
+                            {pointName(t, key)}
+                        </Text>
+                        <Text variant="figure">{longitudeText(t, trackOf(key, chart)(jdUtOf(chart)), 'minute')}</Text>
+                    </Inline>
+                ))}
+            </Column>
             <Button
                 kind={first ? 'main' : 'second'}
                 label={t(saved ? 'returns.openSaved' : 'returns.saveAndOpen')}

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { DeadEnd } from '@/components/shell/DeadEnd';
-import { Button, Card, Choice, EmptyState, Notice, Screen, Track } from '@/components/ui';
+import { Button, Card, EmptyState, Notice, Screen, Track } from '@/components/ui';
 import { useSettings } from '@/contexts/settings';
 import { useStored } from '@/contexts/stores';
 import type { Luminary } from '@/hamburg/returns';
@@ -64,12 +64,11 @@ function Returns({ parent }: { parent: Chart }): ReactNode {
             <Card>
                 <YearField field={yearField} />
                 {body === 'moon' && (
-                    <Choice
+                    <Track
                         label={t('returns.month')}
                         options={MONTHS.map((value) => ({ value, label: t(`names.shortMonth.${value}`) }))}
                         value={month}
                         onChange={setMonth}
-                        bare
                     />
                 )}
                 <PlacePicker value={place} onChange={setPlace} />

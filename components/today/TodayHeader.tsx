@@ -1,9 +1,10 @@
 /** What stands above Today's dial: the moment, the Moon as it looks, the place and the sky's tools. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MoonPhase } from '@/components/eclipses/MoonPicture';
 import { PlacePicker } from '@/components/places/PlacePicker';
-import { Column, Headline, Inline } from '@/components/ui';
+import { Headline, Inline } from '@/components/ui';
 import { useSettings, useSettingsStore } from '@/contexts/settings';
 import type { Positions } from '@/hamburg/points';
 import { useWrite } from '@/hooks/use-write';
@@ -21,13 +22,12 @@ export function TodayHeader({ chart, positions: { sun, moon } }: { chart: Chart;
     const { datetimeLocal, lat } = chart;
     return (
         <>
-            <Inline>
-                <Column fill>
-                    <Headline
-                        title={t('shell.tabs.today')}
-                        lead={`${dateText(t, datetimeLocal)} · ${datetimeLocal.slice(11, 16)}`}
-                    />
-                </Column>
+            <Inline wrap style={styles.headline}>
+                <Headline
+                    title={t('shell.tabs.today')}
+                    lead={`${dateText(t, datetimeLocal)} · ${datetimeLocal.slice(11, 16)}`}
+                />
+
                 {sun && moon && (
                     <MoonPhase elongationDeg={(lat < 0 ? -1 : 1) * (moon.lonDeg - sun.lonDeg)} side={size.moon} />
                 )}
@@ -41,3 +41,5 @@ export function TodayHeader({ chart, positions: { sun, moon } }: { chart: Chart;
         </>
     );
 }
+
+const styles = StyleSheet.create({ headline: { justifyContent: 'space-between' } });

@@ -179,7 +179,7 @@ test('eclipses opened from a chart mark its personal points', async ({ page }) =
     await createChart(page);
     await openTool(page, 'Eclipses and lunations');
     await control(page, 'switch', 'Contacts only').click();
-    await expect(row(page, /^Total lunar eclipse.*Pisces, Moon at 0°, orb/)).toBeVisible();
+    await expect(row(page, /^Total lunar eclipse.*Pisces, Moon: angle 0°, orb/)).toBeVisible();
     await expect(row(page, /UTC/).filter({ hasNotText: 'orb' })).toHaveCount(0);
     await screenshot(page, 'eclipses-contacts');
     await expectAccessible(page);
