@@ -1,8 +1,8 @@
 /** Lunations and eclipses as one dated list, and the personal points that each one touches. */
 import { distanceDeg } from '@/astronomy/angles';
-import { eclipsesBetween, type Eclipse, type EclipseKind } from '@/astronomy/eclipses';
+import { eclipseAt, type Eclipse, type EclipseKind } from '@/astronomy/eclipses';
 import { lunationsBetween, type Lunation } from '@/astronomy/lunations';
-import { jdTtFromUt, jdUtFromTt } from '@/astronomy/time';
+import { jdUtFromTt } from '@/astronomy/time';
 import { readAxis } from './axes';
 import { indexDial } from './dial-index';
 import type { Pattern } from './pattern';
@@ -10,6 +10,8 @@ import { NATAL_RING, onRing, PERSONAL_POINTS, type Positions } from './points';
 
 /** Eclipses are at most six synodic months apart. */
 const ECLIPSE_GAP_DAYS = 180;
+/** Covers delta T, and the minutes between a lunation and its eclipse. */
+const MARGIN_DAYS = 1;
 
 export interface MoonEvent {
     /** An eclipse at new moon is of the Sun, and at full moon of the Moon. */
@@ -36,9 +38,11 @@ const ofEclipse = ({ body, kind, jdTt, lonDeg }: Eclipse): MoonEvent => ({
 
 /** In order, from the first instant up to but without the second. */
 export function moonEventsBetween(fromJdUt: number, toJdUt: number): MoonEvent[] {
-    const span = [jdTtFromUt(fromJdUt), jdTtFromUt(toJdUt)] as const;
-    const events = [...lunationsBetween(...span).map(ofLunation), ...eclipsesBetween(...span).map(ofEclipse)];
-    return events.sort((a, b) => a.jdUt - b.jdUt);
+    const events = lunationsBetween(fromJdUt - MARGIN_DAYS, toJdUt + MARGIN_DAYS).flatMap((lunation) => {
+        const eclipse = eclipseAt(lunation);
+        return eclipse ? [ofLunation(lunation), ofEclipse(eclipse)] : [ofLunation(lunation)];
+    });
+    return events.filter(({ jdUt }) => jdUt >= fromJdUt && jdUt < toJdUt).sort((a, b) => a.jdUt - b.jdUt);
 }
 
 export function nextMoonEvents(jdUt: number): { lunation: MoonEvent; eclipse: MoonEvent } {
