@@ -61,7 +61,7 @@ test('a month with two lunar returns offers both, at any place', async ({ page }
     await openTool(page, 'Returns');
     await tab(page, 'Lunar return').click();
     await expect(button(page, 'Save and open')).toHaveCount(1);
-    await control(page, 'radio', 'Nov').click();
+    await tab(page, 'Nov').click();
     await row(page, /^Place,/).click();
     await pickTown(page, 'Tokyo');
     await expect(page.getByText('UTC+9')).toHaveCount(2);
