@@ -1,4 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { PatternMeaning } from '@/components/dictionary/PatternMeaning';
+import { StoresContext } from '@/contexts/stores';
+import { makePattern } from '@/hamburg/pattern';
+import { TRANSLATORS } from '@/i18n';
+import { openStores } from '@/services/storage/stores';
+import { ringOf } from '@/test/hamburg/fixtures';
+import { openMemoryConnection } from '@/test/stand-ins/database';
 import { openApp } from './open-app';
 
 async function press(name) {
@@ -59,3 +67,22 @@ test.each(['/entry?type=midpoint&entry=sun', '/entries?shelf=x', '/interpretatio
         expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
     },
 );
+
+test.each([
+    ['aspect', 2, ['Sun/Moon', 'Square']],
+    ['midpoint', 3, ['Sun + Moon − Venus']],
+    ['picture', 4, ['Sun + Moon − Venus']],
+    ['symmetry', 4, ['Sun/Moon', 'Venus/Mars']],
+    ['triple', 3, ['Sun + Moon − Venus', 'Sun + Venus − Moon', 'Moon + Venus − Sun']],
+])('the meaning of a pattern of kind %s needs no workspace', async (kind, count, titles) => {
+    const points = ringOf({ sun: 0, moon: 90, venus: 45, mars: 45 }).slice(0, count);
+    render(
+        <I18nextProvider i18n={TRANSLATORS.en}>
+            <StoresContext value={await openStores({ connection: await openMemoryConnection() })}>
+                <PatternMeaning pattern={{ ...makePattern(kind, points, 0, 0), angleDeg: 90 }} />
+            </StoresContext>
+        </I18nextProvider>,
+    );
+    expect(await screen.findAllByLabelText(/^Open the entry/)).toHaveLength(titles.length);
+    for (const title of titles) expect(screen.getByLabelText(`Open the entry: ${title}`)).toBeOnTheScreen();
+});
