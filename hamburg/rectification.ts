@@ -10,7 +10,7 @@ import { isAngle, trackOf, type CastOptions, type Track } from './tracks';
 /** The furthest that a birth time is moved, either way. */
 export const WIDEST_SHIFT_SECONDS = 7200;
 /** An event scores 1 for an exact contact, and nothing from this orb on: two months of arc. */
-export const SCORING_ORB_DEG = 10 / 60;
+const SCORING_ORB_DEG = 10 / 60;
 /** Contacts are read at both ends of the 90° dial's pointer. */
 const CONTACT_STEP_DEG = 45;
 /** The sky turns by one minute of arc in this time. */
@@ -53,6 +53,12 @@ export function angleContacts(birth: MomentAndPlace, eventJdUt: number, options:
     );
 }
 
+/** Of contacts in order, the first that holds the MC and the first that holds the Ascendant. They may be one. */
+export function nearestOfEachAngle(contacts: readonly AngleContact[]): AngleContact[] {
+    const firsts = ANGLES.map((angle) => contacts.find(({ directed, natal }) => directed === angle || natal === angle));
+    return contacts.filter((contact) => firsts.includes(contact));
+}
+
 /** Over these few hours, a parabola follows any body or arc to well under a second of arc, and costs far less. */
 function parabolaOf(track: Track, centreJdUt: number): Track {
     const reachDays = WIDEST_SHIFT_SECONDS / SECONDS_PER_DAY;
@@ -65,11 +71,10 @@ function parabolaOf(track: Track, centreJdUt: number): Track {
     };
 }
 
-/** The summed score of each event's nearest contact, for every birth time in a window. */
+/** The summed score of each event's nearest contact, for every birth time within the widest shift. */
 export function* scoreBirthTimes(
     birth: MomentAndPlace,
     eventsJdUt: readonly number[],
-    reachSeconds: number,
     options: CastOptions = {},
 ): Task<Candidate> {
     const tracks = KEYS.map((key) => {
@@ -81,7 +86,11 @@ export function* scoreBirthTimes(
     // With gaps and arcs folded about the contact step, one difference serves whichever of the two is directed.
     const gapsDeg = new Float64Array(PAIRS.length);
     const pairCount = PAIRS.length;
-    for (let shiftSeconds = -reachSeconds; shiftSeconds <= reachSeconds; shiftSeconds += SAMPLE_SECONDS) {
+    for (
+        let shiftSeconds = -WIDEST_SHIFT_SECONDS;
+        shiftSeconds <= WIDEST_SHIFT_SECONDS;
+        shiftSeconds += SAMPLE_SECONDS
+    ) {
         const jdUt = birth.jdUt + shiftSeconds / SECONDS_PER_DAY;
         for (let i = 0; i < tracks.length; i++) lonsDeg[i] = tracks[i](jdUt);
         for (let i = 0; i < pairCount; i++)
@@ -96,7 +105,10 @@ export function* scoreBirthTimes(
             }
             score += contactScore(nearestDeg);
         }
-        yield { progress: (shiftSeconds + reachSeconds) / (2 * reachSeconds), found: [{ shiftSeconds, score }] };
+        yield {
+            progress: (shiftSeconds + WIDEST_SHIFT_SECONDS) / (2 * WIDEST_SHIFT_SECONDS),
+            found: [{ shiftSeconds, score }],
+        };
     }
 }
 

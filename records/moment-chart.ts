@@ -1,6 +1,6 @@
 /** Between charts and places. */
-import { clockFromJdUt } from '@/astronomy/calendar';
-import { DEFAULT_HOUSE_SYSTEM, type Chart } from './chart';
+import { clockFromJdUt, isSupportedDate } from '@/astronomy/calendar';
+import { DEFAULT_HOUSE_SYSTEM, jdUtOf, type Chart } from './chart';
 import { LIMITS } from './limits';
 import type { Place } from './place';
 import { offsetAt } from './zones';
@@ -34,4 +34,20 @@ export function momentChart(name: string, jdUt: number, place: Place): Chart {
 
 export function placeOfChart({ placeName, lat, lon, timeZone, utcOffsetMinutes }: Chart): Place {
     return { name: placeName, lat, lon, timeZone, utcOffsetMinutes };
+}
+
+/** A chart's place, without its zone if that zone does not give the chart's own offset. */
+export function clocksOfChart(chart: Chart): Place {
+    const place = placeOfChart(chart);
+    const followsZone = offsetAt(place, jdUtOf(chart)).utcOffsetMinutes === chart.utcOffsetMinutes;
+    return followsZone ? place : { ...place, timeZone: undefined };
+}
+
+/** The same chart at another instant; absent beyond the ephemeris. */
+export function movedChart(chart: Chart, jdUt: number): Chart | undefined {
+    const { utcOffsetMinutes } = offsetAt(clocksOfChart(chart), jdUt);
+    const datetimeLocal = clockFromJdUt(jdUt, utcOffsetMinutes);
+    return isSupportedDate(datetimeLocal)
+        ? { ...chart, datetimeLocal, utcOffsetMinutes, timeUnknown: false }
+        : undefined;
 }

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InvalidGroup } from '@/components/groups/InvalidGroup';
 import { MemberChips } from '@/components/groups/MemberChips';
-import { READING_PANELS } from '@/components/reading/panels';
+import { READING_PANELS, SAVED_CHART_PANELS } from '@/components/reading/panels';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { Screen } from '@/components/ui';
 import { usePalette } from '@/contexts/palette';
@@ -52,7 +52,7 @@ function OpenChart({ chart, saved, panelKey }: { chart: Chart; saved: boolean; p
                 horoscope={horoscope}
                 rings={rings}
                 control={control}
-                panels={READING_PANELS}
+                panels={saved ? SAVED_CHART_PANELS : READING_PANELS}
                 panelKey={panelKey}
                 above={
                     chart.groupMode === 'overlay' &&

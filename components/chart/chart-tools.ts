@@ -2,6 +2,7 @@
 import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import { customCopyHref, editHref } from '@/components/editor/editor-links';
+import { aroundHref, forecastHref } from '@/components/forecast/forecast-links';
 import { hasReturns } from '@/components/returns/return-charts';
 import type { IconName } from '@/components/ui';
 import { hasOwnPoints, type Chart } from '@/records/chart';
@@ -21,6 +22,27 @@ interface ChartTool {
 }
 
 export const CHART_TOOLS: readonly ChartTool[] = [
+    {
+        icon: 'trending-up',
+        labelKey: 'forecast.title',
+        detailKey: 'forecast.tool',
+        offered: (chart, saved) => saved && hasOwnPoints(chart),
+        href: ({ id }) => forecastHref(id),
+    },
+    {
+        icon: 'target',
+        labelKey: 'forecast.around.title',
+        detailKey: 'forecast.around.tool',
+        offered: ({ kind }) => kind === 'event' || kind === 'return',
+        href: aroundHref,
+    },
+    {
+        icon: 'watch',
+        labelKey: 'rectification.title',
+        detailKey: 'rectification.tool',
+        offered: ({ kind }, saved) => saved && (kind === 'natal' || kind === 'event'),
+        href: ({ id }) => ({ pathname: '/rectify/[id]', params: { id } }),
+    },
     {
         icon: 'rotate-cw',
         labelKey: 'returns.title',

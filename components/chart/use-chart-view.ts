@@ -1,6 +1,6 @@
 /** A chart's dial, orb, points and pointer. A change shows at once and, for a saved chart, is then stored. */
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { usePointer } from '@/components/dial/pointer';
 import { useSettings } from '@/contexts/settings';
 import { useStores } from '@/contexts/stores';
@@ -14,13 +14,15 @@ export function useChartView(chartId: string): ViewControl {
     const write = useWrite();
     const [own, setOwn] = useState<Partial<ChartView> | undefined>(() => chartSettings.get(chartId));
     const pointer = usePointer(chartSettings.get(chartId)?.pointerDeg ?? 0);
-    const enabledPoints = [...BASE_POINTS, ...defaultOptional];
+    const enabledPoints = useMemo(() => [...BASE_POINTS, ...defaultOptional], [defaultOptional]);
     const view: ChartView = { dial: defaultDial, orbDeg: defaultOrb, enabledPoints, crossArms: false, ...own };
 
     const store = (next: ChartView): void => {
         if (charts.get(chartId)) void write(chartSettings.save({ ...next, chartId, pointerDeg: pointer.get() }));
     };
-    const onPointerRest = useEffectEvent(() => store(view));
+    const onPointerRest = useEffectEvent(() => {
+        if (pointer.get() !== chartSettings.get(chartId)?.pointerDeg) store(view);
+    });
     useEffect(() => pointer.subscribe(({ dragging }) => dragging || onPointerRest()), [pointer]);
 
     // A screen in front of this one may have changed the same chart's view.

@@ -43,7 +43,7 @@ export function ChartPicker({ label, offered, chosenId, onChange, optional }: Ch
             unfolded={unfolded}
             onToggle={() => setUnfolded(!unfolded)}
         >
-            <Options
+            <ChartOptions
                 label={label}
                 offered={offered}
                 role="radio"
@@ -73,7 +73,7 @@ export function ChartsPicker({ label, offered, chosenIds, onChange, max }: Chart
         onChange(chosenIds.includes(id) ? chosenIds.filter((other) => other !== id) : [...chosenIds, id]);
     return (
         <Column>
-            <Options
+            <ChartOptions
                 label={label}
                 offered={offered}
                 role="checkbox"
@@ -98,7 +98,8 @@ interface OptionsProps extends Offer {
     onPress: (id: string) => void;
 }
 
-function Options({ label, offered, role, chosenIds, full, onPress }: OptionsProps): ReactNode {
+/** The charts on offer, under their filter. */
+export function ChartOptions({ label, offered, role, chosenIds, full, onPress }: OptionsProps): ReactNode {
     const { t } = useTranslation();
     const all = useStored(({ charts }) => charts.all());
     const sorted = useMemo(() => sortCharts(all, 'name'), [all]);

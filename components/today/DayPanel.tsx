@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/chart/workspace-context';
 import { MoonEventItem } from '@/components/eclipses/MoonEventItem';
+import { FavouriteContacts } from '@/components/forecast/FavouriteContacts';
 import { Column, Heading } from '@/components/ui';
 import { nextMoonEvents } from '@/hamburg/moon-events';
 import { jdUtOf } from '@/records/chart';
@@ -18,6 +19,7 @@ export function DayPanel(): ReactNode {
         <Column>
             <AxisCard rootKey="vernalPoint" />
             <AxisCard rootKey="sun" />
+            <FavouriteContacts jdUt={jdUtOf(chart)} place={place} />
             <Heading>{t('today.next')}</Heading>
             <Column gap="none">
                 <MoonEventItem event={lunation} place={place} />

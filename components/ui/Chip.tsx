@@ -16,11 +16,21 @@ interface ChipProps {
     glyph?: GlyphName;
     /** Shows the glyph alone; the label is still spoken. */
     glyphOnly?: boolean;
+    /** Shares the width of its row with the others, however narrow. */
+    fill?: boolean;
     disabled?: boolean;
 }
 
 /** Its touch area is taller than its pill, so rows of chips need no gap between them: see `ChipRow`. */
-export function Chip({ label, role = 'checkbox', chosen = false, glyph, glyphOnly, ...touch }: ChipProps): ReactNode {
+export function Chip({
+    label,
+    role = 'checkbox',
+    chosen = false,
+    glyph,
+    glyphOnly,
+    fill,
+    ...touch
+}: ChipProps): ReactNode {
     const styles = useStyles();
     const { onChosen } = usePalette();
     return (
@@ -29,9 +39,9 @@ export function Chip({ label, role = 'checkbox', chosen = false, glyph, glyphOnl
             label={label}
             role={role}
             aria-checked={role === 'button' ? undefined : chosen}
-            style={styles.touch}
+            style={[styles.touch, fill && styles.fill]}
         >
-            <View style={[styles.pill, glyphOnly && styles.round, chosen && styles.chosen]}>
+            <View style={[styles.pill, glyphOnly && styles.round, fill && styles.tight, chosen && styles.chosen]}>
                 {glyph && <Glyph name={glyph} color={chosen ? onChosen : undefined} />}
                 {!glyphOnly && (
                     <Text variant="label" tone={chosen ? 'onChosen' : 'reading'} style={styles.label}>
@@ -60,6 +70,8 @@ const useStyles = themedStyles((palette) => ({
         borderColor: palette.chip,
         backgroundColor: palette.chip,
     },
+    fill: { flexGrow: 1 },
+    tight: { paddingHorizontal: space.xs },
     round: { paddingHorizontal: space.sm },
     chosen: { backgroundColor: palette.chosen, borderColor: palette.lavender },
     label: { flexShrink: 1 },

@@ -22,12 +22,20 @@ export function Choice<T extends string | number>({
     options,
     value,
     onChange,
+    fill,
     ...row
-}: ChoiceProps<T> & { bare?: boolean; scroll?: boolean }): ReactNode {
+}: ChoiceProps<T> & { bare?: boolean; scroll?: boolean; fill?: boolean }): ReactNode {
     return (
         <ChipRow {...row} role="radiogroup">
             {options.map(({ value: own, ...chip }) => (
-                <Chip key={own} {...chip} role="radio" chosen={own === value} onPress={() => onChange(own)} />
+                <Chip
+                    key={own}
+                    {...chip}
+                    fill={fill}
+                    role="radio"
+                    chosen={own === value}
+                    onPress={() => onChange(own)}
+                />
             ))}
         </ChipRow>
     );

@@ -5,7 +5,8 @@ import { radius, size, space } from '@/theme';
 import { Text } from './Text';
 
 interface TimelineItemProps {
-    date: string;
+    /** Leave it out for a further entry of the date above. */
+    date?: string;
     /** Fills the dot in gold. */
     marked?: boolean;
     children: ReactNode;
@@ -16,10 +17,14 @@ export function TimelineItem({ date, marked, children }: TimelineItemProps): Rea
     const styles = useStyles();
     return (
         <View style={styles.item}>
-            <View style={[styles.dot, marked && styles.marked]} />
-            <Text variant="capitals" tone={marked ? 'gold' : 'quiet'}>
-                {date}
-            </Text>
+            {!!date && (
+                <>
+                    <View style={[styles.dot, marked && styles.marked]} />
+                    <Text variant="capitals" tone={marked ? 'gold' : 'quiet'}>
+                        {date}
+                    </Text>
+                </>
+            )}
             {children}
         </View>
     );

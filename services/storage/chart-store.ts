@@ -13,8 +13,8 @@ export interface DeletionImpact {
 }
 
 export interface ChartStore extends RecordStore<'charts'> {
-    /** Copies a chart and its settings, with some fields changed: its name at least. */
-    duplicate(id: string, changes: Partial<Draft<'charts'>> & { name: string }): Promise<Chart>;
+    /** Copies a chart and its settings, with some fields changed: its name at least. Its events too, if asked. */
+    duplicate(id: string, changes: Partial<Draft<'charts'>> & { name: string }, withEvents?: boolean): Promise<Chart>;
     deletionImpact(id: string): DeletionImpact;
     /** Takes its notes, events and settings too, and drops it from its groups. Its returns stay, without a parent. */
     remove(id: string): Promise<void>;
@@ -44,12 +44,15 @@ export function createChartStore(context: StoreContext): ChartStore {
         };
     }
 
-    function duplication(id: string, changes: Partial<Draft<'charts'>>): Changes {
+    function duplication(id: string, changes: Partial<Draft<'charts'>>, withEvents = false): Changes {
         const copy = stampedChart({ ...required(tables.charts.get(id)), ...changes, id: undefined });
         const chartSettings = tables.chartSettings
             .ofChart(id)
             .map((settings) => stamped(context, 'chartSettings', { ...settings, chartId: copy.id }));
-        return { put: { charts: [copy], chartSettings } };
+        const events = (withEvents ? tables.events.ofChart(id) : []).map((event) =>
+            stamped(context, 'events', { ...event, id: undefined, chartId: copy.id }),
+        );
+        return { put: { charts: [copy], chartSettings, events } };
     }
 
     function importation(imports: readonly ChartImport[]): Changes {
@@ -62,7 +65,7 @@ export function createChartStore(context: StoreContext): ChartStore {
 
     return {
         ...createRecordStore(context, 'charts'),
-        duplicate: async (id, changes) => (await write(() => duplication(id, changes))).charts[0],
+        duplicate: async (...request) => (await write(() => duplication(...request))).charts[0],
         deletionImpact: (id) => ({
             noteCount: tables.notes.ofChart(id).length,
             eventCount: tables.events.ofChart(id).length,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { distanceDeg, signedDeg } from '@/astronomy/angles';
 import { castPositions } from '@/hamburg/cast';
 import { courseOf } from '@/hamburg/courses';
+import { dayContacts } from '@/hamburg/day-contacts';
 import { indexDial } from '@/hamburg/dial-index';
 import { formulaFromKey, locateFormula } from '@/hamburg/formula';
 import { dialTargets, directedHits, firstHits, formulaTargets, MOST_HITS, transitHits } from '@/hamburg/hits';
@@ -102,4 +103,16 @@ test('an endless list stops, and says so', () => {
         firstHits(transitHits(skyOf('moon'), targets, spanOf('2025-01-01', '2030-01-01'))),
     );
     expect([items.length, result]).toEqual([MOST_HITS, true]);
+});
+
+test('a birthday’s contacts hold the solar return once, and the others are within orb', () => {
+    const day = { ...momentAt('2025-06-14T12:00'), ...spanOf('2025-06-14', '2025-06-16') };
+    const { exact, near } = dayContacts({ natal: NATAL, birthJdUt: BIRTH.jdUt, orbDeg: 1 }, day, {});
+    const returns = [...exact, ...near].filter(({ pattern }) => pattern.id === 'aspect natal:sun transit:sun');
+    expect(returns).toMatchObject([{ pattern: { angleDeg: 0, orbDeg: 0 } }]);
+    expect(near).toHaveLength(3);
+    for (const { points, orbDeg } of near.map(({ pattern }) => pattern)) {
+        expect(orbDeg).toBeCloseTo(signedDeg(points[1].lonDeg - points[0].lonDeg, 45), 9);
+        expect(Math.abs(orbDeg)).toBeLessThan(1);
+    }
 });

@@ -4,18 +4,12 @@ import { SECONDS_PER_DAY } from '@/astronomy/calendar';
 import { findRoot } from '@/astronomy/roots';
 import { castPositions } from '@/hamburg/cast';
 import { FACTORS } from '@/hamburg/points';
-import {
-    angleContacts,
-    bestCandidates,
-    contactScore,
-    scoreBirthTimes,
-    WIDEST_SHIFT_SECONDS,
-} from '@/hamburg/rectification';
+import { angleContacts, bestCandidates, contactScore, scoreBirthTimes } from '@/hamburg/rectification';
 import { solarArcDeg, TROPICAL_YEAR_DAYS } from '@/hamburg/solar-arc';
 import { finish } from '@/hamburg/task';
 import { momentAt, SEEDED } from './fixtures';
 
-const curveOf = (birth, eventsJdUt) => finish(scoreBirthTimes(birth, eventsJdUt, WIDEST_SHIFT_SECONDS)).items;
+const curveOf = (birth, eventsJdUt) => finish(scoreBirthTimes(birth, eventsJdUt)).items;
 
 const shifted = (birth, seconds) => ({ ...birth, jdUt: birth.jdUt + seconds / SECONDS_PER_DAY });
 

@@ -1,0 +1,1 @@
+export { AroundScreen as default } from '@/components/forecast/AroundScreen';

@@ -1,0 +1,1 @@
+export { RectifyScreen as default } from '@/components/rectification/RectifyScreen';

@@ -1,0 +1,91 @@
+/** Today's card for the favourite chart. */
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChartView } from '@/components/chart/use-chart-view';
+import { useHoroscope } from '@/components/chart/use-horoscope';
+import { ChartPicker } from '@/components/charts/ChartPicker';
+import { Button, Card, Column, Text } from '@/components/ui';
+import { useSettings, useSettingsStore } from '@/contexts/settings';
+import { useStored } from '@/contexts/stores';
+import { dayContacts } from '@/hamburg/day-contacts';
+import { formatSignedOrb } from '@/hamburg/degrees';
+import type { Hit } from '@/hamburg/hits';
+import { useWrite } from '@/hooks/use-write';
+import { isCastFromMoment, hasOwnPoints, jdUtOf, type Chart } from '@/records/chart';
+import { rangeJdUt } from '@/records/date-range';
+import { momentChart } from '@/records/moment-chart';
+import type { Place } from '@/records/place';
+import { clockAt } from '@/records/zones';
+import { ContactRow } from './ContactRow';
+import { forecastHref } from './forecast-links';
+
+interface DayProps {
+    jdUt: number;
+    place: Place;
+}
+
+export function FavouriteContacts(day: DayProps): ReactNode {
+    const { t } = useTranslation();
+    const settings = useSettingsStore();
+    const write = useWrite();
+    const { favouriteChartId = '' } = useSettings();
+    const chart = useStored(({ charts }) => charts.get(favouriteChartId));
+    const usable = chart && hasOwnPoints(chart);
+    return (
+        <Column gap="sm">
+            <Card label={t('forecast.favourite.title')}>
+                <ChartPicker
+                    label={t('forecast.favourite.chart')}
+                    offered={hasOwnPoints}
+                    chosenId={usable ? chart.id : undefined}
+                    onChange={(id) => write(settings.update({ favouriteChartId: id }))}
+                    optional={usable}
+                />
+                {!usable && (
+                    <Text variant="small" tone="reading">
+                        {t('forecast.favourite.offer')}
+                    </Text>
+                )}
+            </Card>
+            {usable && <Contacts key={chart.id} chart={chart} {...day} />}
+        </Column>
+    );
+}
+
+function Contacts({ chart, jdUt, place }: DayProps & { chart: Chart }): ReactNode {
+    const { t } = useTranslation();
+    const router = useRouter();
+    const { trueNode } = useSettings();
+    const { view } = useChartView(chart.id);
+    const natal = useHoroscope(chart, view).positions;
+    const date = clockAt(place, jdUt).slice(0, 10);
+    const [fromJdUt, toJdUt] = rangeJdUt({ from: date, to: date }, place);
+    const birthJdUt = isCastFromMoment(chart) ? jdUtOf(chart) : undefined;
+    const { exact, near } = dayContacts(
+        { natal, birthJdUt, orbDeg: view.orbDeg },
+        { ...place, jdUt, fromJdUt, toJdUt },
+        { trueNode },
+    );
+
+    const openAt = (atJdUt: number, axisDeg?: number): void =>
+        router.push(forecastHref(chart.id, momentChart(t('forecast.title'), atJdUt, place), axisDeg));
+    const row = (hit: Hit, figure: string): ReactNode => (
+        <ContactRow
+            key={`${hit.pattern.id} ${exact.indexOf(hit)}`}
+            hit={hit}
+            figure={figure}
+            onOpen={() => openAt(hit.jdUt, hit.pattern.axisDeg)}
+        />
+    );
+    return (
+        <>
+            {exact.map((hit) => row(hit, clockAt(place, hit.jdUt).slice(11, 16)))}
+            {near.map((hit) => row(hit, formatSignedOrb(hit.pattern.orbDeg)))}
+            <Text variant="caption" tone="quiet">
+                {t(exact.length + near.length > 0 ? 'forecast.favourite.legend' : 'forecast.favourite.quiet')}
+            </Text>
+            <Button kind="third" icon="trending-up" label={t('forecast.favourite.open')} onPress={() => openAt(jdUt)} />
+        </>
+    );
+}

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as hits from '@/hamburg/hits';
+import { openApp, SAMPLE_CHART } from './open-app';
+
+const WEDDING = {
+    chartId: 'sample',
+    id: 'wedding',
+    title: 'Wedding',
+    datetimeLocal: '2018-09-08T15:00:00',
+    utcOffsetMinutes: 120,
+    timeUnknown: false,
+};
+const withWedding = async (stores) => {
+    await stores.charts.save(SAMPLE_CHART);
+    await stores.events.save(WEDDING);
+};
+const press = async (label) => {
+    const control = await screen.findByLabelText(label);
+    await act(async () => fireEvent.press(control));
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a moment is shown around a chart, and stepped without searching the dates again', async () => {
+    const moment = { ...SAMPLE_CHART, id: 'moment', kind: 'event', datetimeLocal: '2025-06-14T14:30:00' };
+    await openApp(`/around?moment=${encodeURIComponent(JSON.stringify(moment))}`);
+    await press('Sample');
+    await screen.findByText(/exact contacts on the 90° dial/);
+    const searching = jest.spyOn(hits, 'directedHits');
+    await press('Forward one day');
+    expect(await screen.findByText('33°23′25″')).toBeOnTheScreen();
+    expect(searching).not.toHaveBeenCalled();
+});
+
+test('an event that cannot be saved stays in its form, and a double tap then saves it once', async () => {
+    const { connection, reopen } = await openApp('/event?chartId=sample');
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Move');
+    fireEvent.changeText(screen.getByLabelText('Date'), '2012-03-01');
+    fireEvent.changeText(screen.getByLabelText('Time'), '9:15');
+    fireEvent.changeText(screen.getByLabelText('UTC offset'), '+1');
+    connection.failWhen = (sql) => sql.startsWith('INSERT');
+    await press('Save');
+    await screen.findByText(/could not be saved/);
+    connection.failWhen = () => false;
+    const save = screen.getByLabelText('Save');
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+    expect((await reopen()).events.all()).toMatchObject([{ title: 'Move', utcOffsetMinutes: 60 }]);
+});
+
+test('a rectified time goes into a copy, with the events', async () => {
+    const { reopen } = await openApp('/rectify/sample', withWedding);
+    await press('1 min later');
+    await press('Save as a copy');
+    await waitFor(() => expect(screen.getByText('Sample (rectified)')).toBeOnTheScreen());
+    const { charts, events } = await reopen();
+    const stored = charts.all().map(({ id, datetimeLocal }) => [datetimeLocal, events.ofChart(id).length]);
+    expect(stored.sort()).toEqual([
+        ['1990-06-15T14:30:00', 1],
+        ['1990-06-15T14:31:00', 1],
+    ]);
+});
