@@ -1,29 +1,13 @@
 import { button, expect, field, screenshot, shown, tab, test } from './fixtures';
+import { dragPointer, tapGlyph } from './on-dial';
 import { momentAddress } from './sample-charts';
-
-const dial = (page) => page.getByRole('img', { name: /dial\./ });
-
-async function spotAt(page, angleDeg) {
-    const { x, y, width } = await dial(page).boundingBox();
-    const angle = (angleDeg * Math.PI) / 180;
-    return [x + width * (0.5 - 0.45 * Math.sin(angle)), y + width * (0.5 - 0.45 * Math.cos(angle))];
-}
-
-async function tapGlyph(page, key) {
-    const { x, y, width, height } = await page.getByTestId(`natal:${key}`).boundingBox();
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
-}
 
 test.beforeEach(({ page }) => page.goto(momentAddress()));
 
 test('a drag turns the pointer and the readout follows', async ({ page }) => {
     await expect(field(page, 'Pointer')).toHaveValue('0°00′00″');
     await screenshot(page, 'dial-90');
-    await page.mouse.move(...(await spotAt(page, 0)));
-    await page.mouse.down();
-    for (let angleDeg = 5; angleDeg <= 90; angleDeg += 5) await page.mouse.move(...(await spotAt(page, angleDeg)));
-    await expect(field(page, 'Pointer')).not.toHaveValue('0°00′00″');
-    await page.mouse.up();
+    await dragPointer(page, 90, () => expect(field(page, 'Pointer')).not.toHaveValue('0°00′00″'));
     await expect(field(page, 'Pointer')).toHaveValue(/^22°(29|30)′/);
 });
 

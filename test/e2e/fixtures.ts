@@ -1,4 +1,5 @@
 /** The browser tests' `test`: it serves the dev build, and fails on any console error. */
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { exportWeb, serveFolder } from '@/scripts/web-build';
 
@@ -42,4 +43,11 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 export async function screenshot(page, name) {
     await page.waitForTimeout(500);
     await page.screenshot({ path: `test-results/screens/${name}.png` });
+}
+
+/** Fails on what axe finds serious or critical. */
+export async function expectAccessible(page) {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    expect(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
