@@ -27,8 +27,8 @@ export const size = {
     ring: 60,
     largeRing: 148,
     textArea: 140,
-    rowLabel: 112,
-    narrowField: 150,
+    rowLabel: 116,
+    narrowField: 144,
     dialog: 420,
     /** The widest that a column of text or a sheet grows. */
     column: 680,

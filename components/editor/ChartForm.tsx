@@ -30,23 +30,24 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
     const router = useRouter();
     const navigation = useNavigation();
     const { newId } = useServices();
-    const { charts } = useStores();
+    const { charts, chartSettings } = useStores();
     const write = useWrite();
     const [id] = useState(() => stored?.id ?? newId());
-    const { view, changeView } = useChartView(id);
+    const { view, pointer } = useChartView(id);
     const form = useChartForm(stored ?? template);
     const guard = useDiscardGuard(form.edited);
     const [saving, setSaving] = useState(false);
     const { submitted } = form.moment;
     const custom = form.kind === 'custom';
 
-    const showNewPoints = ({ customPositions = {} }: Chart): void => {
+    const showNewPoints = async ({ customPositions = {} }: Chart): Promise<void> => {
         const isNew = (key: string): boolean => key in customPositions && !(key in (stored?.customPositions ?? {}));
         const enabledPoints = POINTS.filter((key) => view.enabledPoints.includes(key) || isNew(key));
-        if (enabledPoints.length > view.enabledPoints.length) changeView({ enabledPoints });
+        if (enabledPoints.length === view.enabledPoints.length) return;
+        await write(chartSettings.save({ ...view, chartId: id, pointerDeg: pointer.get(), enabledPoints }));
     };
-    const open = (saved: Chart): void => {
-        showNewPoints(saved);
+    const open = async (saved: Chart): Promise<void> => {
+        await showNewPoints(saved);
         guard.release();
         const cameFromChart = stored && navigation.getState()?.routes.at(-2)?.name.startsWith('chart/');
         if (cameFromChart) router.back();

@@ -4,6 +4,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui';
+import { useBrowserGuard } from './use-browser-guard';
 
 interface DiscardGuard {
     /** Render it anywhere in the screen. */
@@ -21,6 +22,7 @@ export function useDiscardGuard(unsaved: boolean, words: 'form.discard' | 'quiz.
         if (released.current) navigation.dispatch(action);
         else setLeaving(action);
     });
+    useBrowserGuard(unsaved, () => navigation.goBack());
     return {
         release() {
             released.current = true;

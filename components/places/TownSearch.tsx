@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Button, Column, Field, Icon, Notice, Text, Touch, useRaise } from '@/components/ui';
+import { Keyboard, View, type TextInput } from 'react-native';
+import { Button, Column, Field, Icon, IconButton, Notice, Text, Touch, useRaise } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { LIMITS } from '@/records/limits';
 import type { Place } from '@/records/place';
@@ -35,6 +35,11 @@ export function TownSearch({ text, onType, onPick, autoFocus }: TownSearchProps)
         if (listing && Keyboard.isVisible()) raise(search.current);
     }, [listing, raise]);
 
+    const box = useRef<TextInput>(null);
+    const clear = (): void => {
+        onType('');
+        box.current?.focus();
+    };
     const pick = (place: Place): void => {
         Keyboard.dismiss();
         setTyped(undefined);
@@ -58,7 +63,8 @@ export function TownSearch({ text, onType, onPick, autoFocus }: TownSearchProps)
                 autoComplete="off"
                 autoCapitalize="words"
                 autoFocus={autoFocus}
-                selectTextOnFocus
+                accessory={text !== '' && <IconButton icon="x" label={t('places.clear')} onPress={clear} />}
+                ref={box}
             />
             {listed.length > 0 && (
                 <View role="group" aria-label={t('places.matches')} style={styles.matches}>

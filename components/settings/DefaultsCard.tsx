@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrbDialog } from '@/components/chart/OrbDialog';
 import { PointToggles } from '@/components/chart/PointToggles';
-import { Card, Choice, Divider, LinkRow, Sheet } from '@/components/ui';
+import { Card, Column, Divider, LinkRow, Sheet, Text, Track } from '@/components/ui';
 import { useSettings } from '@/contexts/settings';
 import { formatOrb } from '@/hamburg/degrees';
 import { DIALS, orbScale } from '@/hamburg/dials';
@@ -19,12 +19,17 @@ export function DefaultsCard(): ReactNode {
     const close = (): void => setEditing(undefined);
     return (
         <Card label={t('settings.defaults.label')}>
-            <Choice
-                label={t('settings.defaults.dial')}
-                options={DIALS.map((value) => ({ value, label: DIAL_NAMES[value] }))}
-                value={defaultDial}
-                onChange={(dial) => change({ defaultDial: dial })}
-            />
+            <Column gap="sm">
+                <Text variant="label" tone="reading">
+                    {t('settings.defaults.dial')}
+                </Text>{' '}
+                <Track
+                    label={t('settings.defaults.dial')}
+                    options={DIALS.map((value) => ({ value, label: DIAL_NAMES[value] }))}
+                    value={defaultDial}
+                    onChange={(dial) => change({ defaultDial: dial })}
+                />
+            </Column>
             <Divider />
             <LinkRow
                 icon="target"

@@ -44,7 +44,8 @@ test('errors stand beside their fields, and typed text is not lost', async ({ pa
     }
     await screenshot(page, 'editor-errors');
     await expectAccessible(page);
-    await page.goBack();
+    // The form stops the browser's back button, so this navigation never ends.
+    page.goBack().catch(() => undefined);
     await button(page, 'Keep editing').click();
     await expect(field(page, 'Date')).toHaveValue('1799-12-31');
     await button(page, 'Back').click();
@@ -143,7 +144,7 @@ test('tooltips turn off, and a chart opens with the defaults', async ({ page }) 
     await screenshot(page, 'settings');
     await expectAccessible(page);
     await control(page, 'switch', 'Show tooltips').click();
-    await control(page, 'radio', '360°').click();
+    await tab(page, '360°').click();
     await button(page, 'Default orb').click();
     await field(page, 'Orb on the 360° dial').fill('2');
     await button(page, 'Apply').click();
