@@ -59,3 +59,9 @@ export const dialSize = {
     arrow: 6,
     pivot: 3.5,
 } as const;
+
+/** The parts of a midpoint tree. */
+export const treeSize = { crown: 64, crownGlyph: 38, leaf: 38, branch: 66, trunk: 4, roots: 36 } as const;
+
+/** The house table's columns, at the normal text size. */
+export const houseColumnWidth = { header: 60, cell: 88 } as const;

@@ -5,6 +5,7 @@ import { Dial } from '@/components/dial/Dial';
 import { layOutDial, type PlacedGlyph } from '@/components/dial/dial-model';
 import { DialTrack } from '@/components/dial/DialTrack';
 import { PointerControls } from '@/components/dial/PointerControls';
+import { AngleBasis } from '@/components/reading/AngleBasis';
 import { useSettings } from '@/contexts/settings';
 import { pointPattern, type Pattern } from '@/hamburg/pattern';
 import { housesOnDial } from './chart-rings';
@@ -26,6 +27,7 @@ export function DialDesk({ side }: { side: number }): ReactNode {
             <PointerControls pointer={pointer} index={index} />
             <Readout />
             <ChartNotices />
+            <AngleBasis />
         </>
     );
 }

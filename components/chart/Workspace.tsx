@@ -27,9 +27,19 @@ export function Workspace({ chart, horoscope, rings, control, ...parts }: Worksp
     const index = indexRings(rings, { dial, orbDeg, crossArms });
     const selection = useSelectionState(index, control.pointer);
     const showDial = (): void => scroller.current?.scrollToOffset({ offset: 0 });
+    const showPanel = (): void => scroller.current?.scrollToIndex({ index: 0 });
     return (
         <WorkspaceContext
-            value={{ ...control, chart, horoscope, rings, points, index, showDial: wide ? undefined : showDial }}
+            value={{
+                ...control,
+                chart,
+                horoscope,
+                rings,
+                points,
+                index,
+                showPanel,
+                showDial: wide ? undefined : showDial,
+            }}
         >
             <SelectionContext value={selection}>
                 <WorkspaceLayout {...parts} wide={wide} scroller={scroller} />

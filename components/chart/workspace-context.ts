@@ -28,6 +28,8 @@ export interface WorkspaceValue extends ViewControl {
     index: DialIndex;
     /** Scrolls back up to the dial; absent when the dial stands beside the sub-tabs. */
     showDial?: () => void;
+    /** Scrolls the sub-tabs to the top of the screen. */
+    showPanel: () => void;
 }
 
 /** The one selection of dial, chips and rows. */

@@ -13,10 +13,12 @@ interface PatternRowProps {
     detail?: string;
     /** In place of its orb. */
     figure?: string;
+    /** In place of its explanation. */
+    children?: ReactNode;
 }
 
 /** A tap turns the pointer to the pattern, draws it on the dial and unfolds its meaning. */
-export function PatternRow({ pattern, detail, figure }: PatternRowProps): ReactNode {
+export function PatternRow({ pattern, detail, figure, children }: PatternRowProps): ReactNode {
     const { selected, select } = useSelection();
     const { titleOf, detailOf } = usePatternText();
     const unfolded = selected?.id === pattern.id;
@@ -29,7 +31,7 @@ export function PatternRow({ pattern, detail, figure }: PatternRowProps): ReactN
             unfolded={unfolded}
             onPress={() => select(unfolded ? undefined : pattern)}
         >
-            <Explanation pattern={pattern} />
+            {children ?? <Explanation pattern={pattern} />}
             <ShowOnDial />
         </ResultRow>
     );
