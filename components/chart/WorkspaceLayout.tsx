@@ -2,7 +2,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlatList, Platform, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Track } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { dialSize, space } from '@/theme';
@@ -107,7 +107,9 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
 const useStyles = themedStyles((palette) => ({
     columns: { flex: 1, flexDirection: 'row' },
     side: { flexGrow: 0, flexShrink: 0 },
-    main: { flex: 1 },
+    // In a browser, a positioned or transformed scroller makes a nested list measure its offset from the viewport
+    // and not from the content. It then counts the scroll twice, and draws rows far below those in view.
+    main: { flex: 1, ...Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } }) },
     desk: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
     tabs: { paddingHorizontal: space.lg, paddingBottom: space.sm, backgroundColor: palette.page },
     panel: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
