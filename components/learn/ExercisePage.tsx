@@ -5,7 +5,7 @@ import { Card, Icon, Inline, Text } from '@/components/ui';
 import { pageStyles } from '@/components/ui/page-styles';
 import { space } from '@/theme';
 
-export interface Verdict {
+interface Verdict {
     right: boolean;
     title: string;
     explanation: ReactNode;

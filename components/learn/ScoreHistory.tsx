@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { jdFromUnixMs } from '@/astronomy/calendar';
 import { Card, Column, Inline, List, ProgressBar, Text, TimelineItem } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
+import { useDefaultPlace } from '@/hooks/use-default-place';
 import { momentText } from '@/i18n/format';
-import { useStudyClock } from './use-revisions';
+import { clockAt } from '@/records/zones';
 
 /** Every stored score, the latest first. */
 export function ScoreHistory({ tabs }: { tabs: ReactNode }): ReactNode {
     const { t } = useTranslation();
-    const clockOf = useStudyClock();
+    const place = useDefaultPlace();
+    const minuteOf = (instant: string): string =>
+        `${clockAt(place, jdFromUnixMs(Date.parse(instant))).slice(0, 16)}:00`;
     const results = useStored(({ quizResults }) => quizResults.all());
     const answers = results.reduce((sum, { total }) => sum + total, 0);
     const rightAnswers = results.reduce((sum, { score }) => sum + score, 0);
@@ -37,10 +41,7 @@ export function ScoreHistory({ tabs }: { tabs: ReactNode }): ReactNode {
             data={[...results].reverse().sort((a, b) => Date.parse(b.date) - Date.parse(a.date))}
             keyExtractor={({ id }) => id}
             renderItem={({ item: { date, mode, score, total } }) => (
-                <TimelineItem
-                    date={momentText(t, { datetimeLocal: `${clockOf(Date.parse(date)).slice(0, 16)}:00` })}
-                    marked={score === total}
-                >
+                <TimelineItem date={momentText(t, { datetimeLocal: minuteOf(date) })} marked={score === total}>
                     <Inline>
                         <Text variant="label" fill>
                             {mode ? t(`quiz.mode.${mode}`) : t('learn.review.title')}

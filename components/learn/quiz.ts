@@ -70,7 +70,7 @@ export function usablePoints(mode: QuizMode, pointSet: readonly PointKey[]): Poi
 }
 
 /** What must be widened before a quiz can start. */
-export type Shortage = { of: 'levels' | 'chart' } | { of: 'points'; missing: number };
+type Shortage = { of: 'levels' | 'chart' } | { of: 'points'; missing: number };
 
 export function shortageOf(
     { mode, pointSet, levels }: QuizFilter,

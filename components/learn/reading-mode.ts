@@ -9,6 +9,7 @@ import { dialPositionDeg } from '@/hamburg/dials';
 import { FACTORS, isFactor, NATAL_RING, onRing, type DialPoint, type PointKey, type Positions } from '@/hamburg/points';
 import type { QuizLevel } from '@/records/learning';
 import { degreeText } from './figures';
+import { midpointKinship, pickRivals } from './kinship';
 import { STUDY_ORB_DEG } from './lesson-tasks';
 import { CHOICE_COUNT, pairsOf, type Answer, type ModeRules } from './question';
 import { shuffled, type Random } from './random';
@@ -21,6 +22,7 @@ const CLEARANCE_DEG = 3;
 /** Two points nearer than this show no chord between them. */
 const SHORTEST_CHORD_DEG = 6;
 
+const keyOf = ([a, b]: DialPoint[]): string => `${a.key}/${b.key}`;
 const halfSumDeg = ([a, b]: DialPoint[]): number => (a.lonDeg + b.lonDeg) / 2;
 const offAxisDeg = (pair: DialPoint[], pointerDeg: number): number => distanceDeg(halfSumDeg(pair) - pointerDeg, 45);
 
@@ -73,26 +75,25 @@ export const READING_MODE: ModeRules = {
         positions ? subjectsOn(positions, points, random) : subjectsOnGeneratedChart(points, random),
     knows,
     pointsOf: (subject) => firstPoints(subject, 2).map(({ key }) => key),
-    pose(subject, { level, random }, { t, entryOf }) {
+    pose(subject, scope, { t, entryOf }) {
+        const { level } = scope;
         const points = firstPoints(subject, POINTS_SHOWN[level]);
         const pair = firstPoints(subject, 2);
         const pointerDeg = halfSumDeg(pair);
         const answerOf = (named: DialPoint[]): Answer => {
             const glyphs = named.map(({ key }) => key);
-            const { key, title: name } = entryOf(glyphs.join('/'));
+            const { key, title: name } = entryOf(keyOf(named));
             const figures = { place: degreeText(halfSumDeg(named)), gap: formatOrb(offAxisDeg(named, pointerDeg)) };
             return { key, text: name, glyphs, correction: t('quiz.offAxis', { name, ...figures }) };
         };
-        const sharesPoint = (rival: DialPoint[]): boolean => rival.some(({ id }) => pair.some((own) => own.id === id));
-        const misfit = (rival: DialPoint[]): number => Number(sharesPoint(rival) !== (level === 'advanced'));
-        const rivals = shuffled(wrongPairs(points, pointerDeg), random).sort((a, b) => misfit(a) - misfit(b));
+        const wrong = Object.fromEntries(wrongPairs(points, pointerDeg).map((rival) => [keyOf(rival), rival]));
         const [a, b] = pair.map(({ lonDeg }) => degreeText(lonDeg));
         const right = answerOf(pair);
         return {
             instruction: t('quiz.ask.dialReading'),
             cue: { dial: { points, pointerDeg, pair, guided: level === 'beginner' } },
             right,
-            wrong: rivals.slice(0, CHOICE_COUNT - 1).map(answerOf),
+            wrong: pickRivals(right.key, Object.keys(wrong), midpointKinship, scope).map((key) => answerOf(wrong[key])),
             reason: [t('quiz.onAxis', { name: right.text }), `(${a} + ${b}) ÷ 2 = ${degreeText(pointerDeg)}`],
             title: right.text,
             glyphs: pair.map(({ key }) => key),

@@ -1,19 +1,21 @@
+import { jdFromUnixMs } from '@/astronomy/calendar';
 import { useServices } from '@/contexts/services';
 import { useStores } from '@/contexts/stores';
+import { useDefaultPlace } from '@/hooks/use-default-place';
 import { useWrite } from '@/hooks/use-write';
 import type { ReviewCard } from '@/records/learning';
+import { clockAt } from '@/records/zones';
 import { isRight, itemKeyOf, mistakesOf, type Quiz, type Reply } from './quiz';
 import { afterAnswer } from './review';
-import { useStudyClock } from './use-revisions';
 
 /** Stores a finished quiz's score and its review cards, all or none. Resolves to whether it did. */
 export function useSaveResult(): (quiz: Quiz, replies: readonly Reply[]) => Promise<boolean> {
     const { newId, now } = useServices();
     const stores = useStores();
-    const clockOf = useStudyClock();
+    const place = useDefaultPlace();
     const write = useWrite();
     return ({ items, presetId }, replies) => {
-        const [date, today] = [new Date(now()).toISOString(), clockOf(now()).slice(0, 10)];
+        const [date, today] = [new Date(now()).toISOString(), clockAt(place, jdFromUnixMs(now())).slice(0, 10)];
         const result = {
             id: newId(),
             presetId,

@@ -148,6 +148,20 @@ test.each(['midpoint', 'picture', 'placement'])('wrong %s choices differ by one 
     expect(Math.min(...changes('beginner'))).toBeGreaterThan(1);
 });
 
+test.each(['midpoint', 'picture', 'placement', 'dialReading'])(
+    'the right %s is not the one that all others resemble',
+    (mode) => {
+        const standingOut = questionsOf(dealQuiz(filterOf(mode, { levels: ['advanced'] }), 3)).filter(
+            ({ choices, right }) => {
+                const terms = choices.flatMap(({ key }) => key.split(/\W/));
+                const likeness = ({ key }) => terms.filter((term) => key.split(/\W/).includes(term)).length;
+                return choices.every((choice) => choice === right || likeness(choice) < likeness(right));
+            },
+        );
+        expect(standingOut).toEqual([]);
+    },
+);
+
 test('wrong points come from the same family more often at the intermediate level', () => {
     const kin = (level) =>
         questionsOf(dealQuiz(filterOf('defToPlanet', { levels: [level] }), 3)).flatMap(({ choices, right }) =>
