@@ -78,7 +78,7 @@ function ChartCards({ charts }: { charts: readonly Chart[] }): ReactNode {
                             }
                         />
                         <Column gap="sm">
-                            <Inline gap="xl" wrap>
+                            <Inline gap="lg" wrap>
                                 <Button
                                     kind="third"
                                     icon="users"

@@ -62,7 +62,6 @@ function PositionField({ row: { key, text, reading, edited }, submitted, onType 
                     fill
                     keyboardType="numbers-and-punctuation"
                     autoComplete="off"
-                    selectTextOnFocus
                     value={text}
                     onChangeText={(next) => {
                         setTyping(true);

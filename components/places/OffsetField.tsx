@@ -21,7 +21,6 @@ export function OffsetField({ field, hint }: { field: TypedOffset; hint?: string
             label={t('places.offset.label')}
             hint={hint}
             error={field.shownProblem && t(`places.offset.${field.shownProblem}`)}
-            selectTextOnFocus
         />
     );
 }
