@@ -45,12 +45,24 @@ export interface Orientation {
     obliquityDeg: number;
 }
 
-export function orientationAt(jdUt: number, eastLonDeg: number): Orientation {
+function greenwichOrientationAt(jdUt: number): Orientation {
     const jdTt = jdTtFromUt(jdUt);
     const days = jdUt - J2000_JD;
     const obliquityDeg = trueObliquityDeg(jdTt);
     const rotationDeg = 360 * (ROTATION_AT_J2000 + ROTATION_GAIN_PER_DAY * days + (days % 1));
     const precessionDeg = polynomial(PRECESSION_IN_RIGHT_ASCENSION_ARCSEC, centuriesSinceJ2000(jdTt)) / ARCSEC_PER_DEG;
     const equinoxDeg = nutationDeg(jdTt) * Math.cos(obliquityDeg * RAD_PER_DEG);
-    return { siderealDeg: wrapDeg(rotationDeg + precessionDeg + equinoxDeg + eastLonDeg), obliquityDeg };
+    return { siderealDeg: rotationDeg + precessionDeg + equinoxDeg, obliquityDeg };
+}
+
+/** The angles of a chart, or of a search's condition, ask for the same instant in turn. */
+const greenwich = { jdUt: NaN, orientation: { siderealDeg: NaN, obliquityDeg: NaN } };
+
+export function orientationAt(jdUt: number, eastLonDeg: number): Orientation {
+    if (jdUt !== greenwich.jdUt) {
+        greenwich.orientation = greenwichOrientationAt(jdUt);
+        greenwich.jdUt = jdUt;
+    }
+    const { siderealDeg, obliquityDeg } = greenwich.orientation;
+    return { siderealDeg: wrapDeg(siderealDeg + eastLonDeg), obliquityDeg };
 }
