@@ -57,7 +57,7 @@ interface Part {
     weight: number;
 }
 
-function sumOf(parts: Part[], constantDeg: number): Course {
+export function sumOf(parts: Part[], constantDeg = 0): Course {
     const jumps = parts.flatMap(({ course }) => course.nextJump ?? []);
     return {
         paceDegPerDay: parts.reduce((sum, { course, weight }) => sum + Math.abs(weight) * course.paceDegPerDay, 0),

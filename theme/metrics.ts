@@ -65,3 +65,20 @@ export const treeSize = { crown: 64, crownGlyph: 38, leaf: 38, branch: 66, trunk
 
 /** The house table's columns, at the normal text size. */
 export const houseColumnWidth = { header: 60, cell: 88 } as const;
+
+/** The parts of the graph of planetary curves. */
+export const graphSize = {
+    shortest: 320,
+    tallest: 460,
+    glyph: 18,
+    glyphGap: 20,
+    leader: 10,
+    degreeLabels: 36,
+    dateLabels: 24,
+    dateLabel: 48,
+    curve: 1.8,
+    dot: 4.5,
+    ring: 7,
+    /** Once the colours have run out, curves are told apart by their dashes. */
+    dashes: [undefined, '7 4', '1 4'],
+} as const;

@@ -57,6 +57,20 @@ export const CHART_TOOLS: readonly ChartTool[] = [
         offered: (chart, saved) => saved && hasOwnPoints(chart),
         href: ({ id }) => ({ pathname: '/eclipses', params: { chart: id } }),
     },
+    {
+        icon: 'trending-up',
+        labelKey: 'curves.title',
+        detailKey: 'curves.toolDetail',
+        offered: (chart, saved) => saved && hasOwnPoints(chart),
+        href: ({ id }) => ({ pathname: '/curves', params: { chart: id } }),
+    },
+    {
+        icon: 'crosshair',
+        labelKey: 'advancedSearch.title',
+        detailKey: 'advancedSearch.toolDetail',
+        offered: (chart, saved) => saved && hasOwnPoints(chart),
+        href: ({ id }) => ({ pathname: '/advanced-search', params: { chart: id } }),
+    },
     { icon: 'edit-2', labelKey: 'chart.edit', offered: (_, saved) => saved, href: editHref },
     {
         icon: 'edit',

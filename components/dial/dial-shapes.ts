@@ -14,6 +14,7 @@ export interface PathShape {
     stroke?: string;
     strokeWidth?: number;
     strokeLinejoin?: 'round';
+    strokeDasharray?: string;
     opacity?: number;
     transform?: string;
 }
@@ -49,7 +50,7 @@ function marksDeg(dial: Dial, stepMinutes: number): number[] {
     return Array.from({ length: Math.ceil((dial * 60) / stepMinutes) }, (_, at) => (at * stepMinutes) / 60);
 }
 
-function glyphShape(name: GlyphName, { x, y }: Xy, size: number, color: string): PathShape {
+export function glyphShape(name: GlyphName, { x, y }: Xy, size: number, color: string): PathShape {
     return { ...glyphPaint(name, color), transform: `translate(${x} ${y}) scale(${(size / GLYPH_UNITS).toFixed(4)})` };
 }
 

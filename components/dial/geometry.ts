@@ -6,7 +6,7 @@ export interface Xy {
     y: number;
 }
 
-const tidy = (value: number): number => Math.round(value * 100) / 100;
+export const tidy = (value: number): number => Math.round(value * 100) / 100;
 
 export function xyAt(radius: number, angleDeg: number): Xy {
     return { x: tidy(-radius * Math.sin(angleDeg * RAD_PER_DEG)), y: tidy(-radius * Math.cos(angleDeg * RAD_PER_DEG)) };

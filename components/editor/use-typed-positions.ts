@@ -12,7 +12,7 @@ import { accept, type Reading } from '@/records/reading';
 /** The Vernal Point is 0° by definition, and the South Node faces the North Node. */
 export const TYPED_POINTS: readonly PointKey[] = POINTS.filter((key) => key !== 'vernalPoint' && key !== 'southNode');
 
-const SIGN_NAMES = Object.values(TRANSLATORS).map(({ t }) => SIGNS.map((sign) => t(`names.sign.${sign}`)));
+export const SIGN_NAMES = Object.values(TRANSLATORS).map(({ t }) => SIGNS.map((sign) => t(`names.sign.${sign}`)));
 
 export interface TypedPosition {
     key: PointKey;

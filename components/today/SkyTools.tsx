@@ -12,6 +12,8 @@ const SKY_TOOLS: readonly { icon: IconName; labelKey: ParseKeys; href: Href }[] 
     { icon: 'moon', labelKey: 'today.tools.eclipses', href: '/eclipses' },
     { icon: 'sunrise', labelKey: 'today.tools.ingresses', href: '/ingresses' },
     { icon: 'calendar', labelKey: 'today.tools.ephemeris', href: '/ephemeris' },
+    { icon: 'trending-up', labelKey: 'today.tools.curves', href: '/curves' },
+    { icon: 'crosshair', labelKey: 'today.tools.search', href: '/advanced-search' },
 ];
 
 export function SkyTools(): ReactNode {

@@ -1,7 +1,9 @@
 export { default as about } from './about.json';
+export { default as advancedSearch } from './advancedSearch.json';
 export { default as chart } from './chart.json';
 export { default as charts } from './charts.json';
 export { default as common } from './common.json';
+export { default as curves } from './curves.json';
 export { default as data } from './data.json';
 export { default as dial } from './dial.json';
 export { default as dictionary } from './dictionary.json';

@@ -1,0 +1,1 @@
+export { AdvancedSearchScreen as default } from '@/components/advanced-search/AdvancedSearchScreen';

@@ -1,0 +1,1 @@
+export { CurvesScreen as default } from '@/components/curves/CurvesScreen';
