@@ -14,7 +14,7 @@ test('a search for a natal degree lists its hits', async () => {
 
 test('a tap on a crossing of the curves gives its date', async () => {
     await openApp('/curves?chart=sample');
-    const dots = await screen.findByTestId('crossings', {}, PATIENCE);
+    const dots = await screen.findByTestId('crossings', { includeHiddenElements: true }, PATIENCE);
     const [x, y] = dots.props.d.match(/[\d.]+/g).map(Number);
     await act(async () => fireGestureHandler(getByGestureTestId('graph-tap'), [{ x, y }]));
     expect(within(screen.getByLabelText('Chosen crossing')).getByText(/^\d+ \w+ 2025 · /)).toBeOnTheScreen();
