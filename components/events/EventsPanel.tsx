@@ -50,7 +50,7 @@ function EventItem({ chart, event }: { chart: Chart; event: LifeEvent }): ReactN
                     {hasOwnPoints(chart) && (
                         <Button
                             kind="third"
-                            icon="compass"
+                            icon="crosshair"
                             label={t('events.onDial')}
                             onPress={() => router.push(eventOnDialHref(chart, event))}
                         />

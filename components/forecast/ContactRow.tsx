@@ -41,7 +41,7 @@ export function ContactRow({ hit: { pattern, retrograde }, figure, detail, onOpe
             unfolded={unfolded}
             onPress={() => setUnfolded(!unfolded)}
         >
-            <Button kind="third" icon="compass" label={t('dial.showOnDial')} onPress={onOpen} />
+            <Button kind="third" icon="crosshair" label={t('dial.showOnDial')} onPress={onOpen} />
             <PatternMeaning pattern={pattern} />
         </ResultRow>
     );

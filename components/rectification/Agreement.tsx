@@ -43,6 +43,7 @@ export function Agreement({ chart, events, shiftSeconds, onShift }: AgreementPro
     }));
     return (
         <>
+            {events.length < ENOUGH_EVENTS && <Notice text={t('rectification.few', { number: ENOUGH_EVENTS })} />}
             <Card label={t('rectification.agreement')}>
                 <Choice
                     label={t('rectification.window')}
@@ -50,6 +51,7 @@ export function Agreement({ chart, events, shiftSeconds, onShift }: AgreementPro
                     value={reachSeconds}
                     onChange={setReachSeconds}
                     bare
+                    fill
                 />
                 <ScoreGraph
                     curve={curve}
@@ -72,7 +74,6 @@ export function Agreement({ chart, events, shiftSeconds, onShift }: AgreementPro
                 )}
             </Card>
             {status === 'failed' && <Notice kind="error" text={t('rectification.failed')} />}
-            {events.length < ENOUGH_EVENTS && <Notice text={t('rectification.few', { number: ENOUGH_EVENTS })} />}
         </>
     );
 }

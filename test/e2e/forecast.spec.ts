@@ -163,7 +163,7 @@ test('Today lists the day’s contacts to a favourite chart', async ({ page }) =
     await solarReturn.scrollIntoViewIfNeeded();
     await screenshot(page, 'forecast-favourite');
     await solarReturn.click();
-    await button(page, 'Show on the dial').click();
+    await button(solarReturn.locator('..'), 'Show on the dial').click();
     await expect(dialDate(page)).toContainText('15 Jun 2025');
     await expect(button(page, 'Sun (transit), 0″')).toBeVisible();
 });
