@@ -3,9 +3,8 @@ import type { Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import { customCopyHref, editHref } from '@/components/editor/editor-links';
 import { aroundHref, forecastHref } from '@/components/forecast/forecast-links';
-import { hasReturns } from '@/components/returns/return-charts';
 import type { IconName } from '@/components/ui';
-import { hasOwnPoints, type Chart } from '@/records/chart';
+import { hasOwnPoints, isCastFromMoment, type Chart } from '@/records/chart';
 
 export interface ChartState {
     saved: boolean;
@@ -47,7 +46,7 @@ export const CHART_TOOLS: readonly ChartTool[] = [
         icon: 'rotate-cw',
         labelKey: 'returns.title',
         detailKey: 'returns.toolDetail',
-        offered: (chart, saved) => saved && hasReturns(chart),
+        offered: (chart, saved) => saved && isCastFromMoment(chart),
         href: ({ id }) => ({ pathname: '/returns/[id]', params: { id } }),
     },
     {

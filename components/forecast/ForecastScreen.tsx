@@ -19,9 +19,10 @@ import { RingsSheet } from './RingsSheet';
 import { useForecastRings } from './use-forecast-rings';
 import { ForecastContext, useForecastState } from './use-forecast-state';
 
+/** Houses and notes do not change with the date. */
 const PANELS: readonly Panel[] = [
     { key: 'hits', labelKey: 'forecast.hits.title', Component: HitsPanel },
-    ...READING_PANELS,
+    ...READING_PANELS.filter(({ key }) => key !== 'houses' && key !== 'notes'),
 ];
 
 export function ForecastScreen(): ReactNode {

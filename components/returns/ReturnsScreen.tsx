@@ -10,9 +10,9 @@ import { useStored } from '@/contexts/stores';
 import type { Luminary } from '@/hamburg/returns';
 import { useToday } from '@/hooks/use-today';
 import { dateText } from '@/i18n/format';
-import type { Chart } from '@/records/chart';
+import { isCastFromMoment, type Chart } from '@/records/chart';
 import { placeOfChart } from '@/records/moment-chart';
-import { hasReturns, returnCharts } from './return-charts';
+import { returnCharts } from './return-charts';
 import { ReturnCard } from './ReturnCard';
 import { useYearField, YearField } from './YearField';
 
@@ -26,7 +26,7 @@ export function ReturnsScreen(): ReactNode {
     if (!parent) return <DeadEnd reason="chartGone" homeward />;
     return (
         <Screen title={t('returns.title')} subtitle={parent.name} help={t('returns.help', { returnObjects: true })}>
-            {hasReturns(parent) ? (
+            {isCastFromMoment(parent) ? (
                 <Returns parent={parent} />
             ) : (
                 <EmptyState icon="rotate-cw" title={t('returns.noBirth.title')} text={t('returns.noBirth.text')} />

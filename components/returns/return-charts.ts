@@ -14,9 +14,6 @@ interface ReturnRequest {
     place: Place;
 }
 
-/** Custom and group charts have no birth. */
-export const hasReturns = ({ kind }: Chart): boolean => kind !== 'custom' && kind !== 'group';
-
 function instantsOf(parent: Chart, { body, year, month, place }: ReturnRequest): number[] {
     if (body === 'sun') return [solarReturnJdUt(jdUtOf(parent), year - parseInt(parent.datetimeLocal, 10))];
     const range = monthsFrom(`${year}-${String(month).padStart(2, '0')}-01`, 1);

@@ -131,6 +131,30 @@ test('hits are listed by date, explained, and opened on the dial', async ({ page
     await screenshot(page, 'forecast-transits');
 });
 
+test('trees and formulas mix the rings, and a saved formula has its dates', async ({ page }) => {
+    await page.goto(`/forecast/${await createChart(page)}/midpoints`);
+    await typeDate(page, '2025-06-15');
+    const panel = page.getByRole('tabpanel');
+    await starting(panel, '.+\\((directed|transit)\\).* = .+ \\(natal\\)').nth(2).scrollIntoViewIfNeeded();
+    await screenshot(page, 'forecast-tree');
+    await tab(page, 'Sensitive points').click();
+    await field(page, 'Formula').fill('SU d - SU');
+    await expect(panel).toContainText('3°23′25″ Taurus');
+    await field(page, 'Formula').fill('VE + MA - CU');
+    await button(page, 'Save this formula').click();
+    await field(page, 'Name').fill('Union');
+    await button(page, 'Save').click();
+
+    await tab(page, 'Dates').click();
+    await starting(page, 'Onto').click();
+    await control(page, 'radio', 'A formula').click();
+    await closeSheet(page);
+    await expect(button(page, 'Onto a formula, Union')).toBeVisible();
+    await expect(panel).toContainText(/Venus \+ Mars − Cupido = [\w ]+ \(directed\)/);
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await screenshot(page, 'forecast-wide');
+});
+
 test('a custom chart is directed by a typed arc', async ({ page }) => {
     await page.goto(`/forecast/${await createChart(page, { positions: { sun: '10', mars: '42.5' } })}/hits`);
     await starting(page, 'Arc,').click();

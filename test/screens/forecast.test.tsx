@@ -32,6 +32,30 @@ test('a moment is shown around a chart, and stepped without searching the dates 
     expect(searching).not.toHaveBeenCalled();
 });
 
+test('a composite has the transits of a small body that is switched on', async () => {
+    await openApp('/forecast/pair/hits', async ({ charts, chartSettings }) => {
+        await charts.save(SAMPLE_CHART);
+        await charts.save({ ...SAMPLE_CHART, id: 'other', datetimeLocal: '1992-02-02T08:00:00' });
+        await charts.save({
+            ...SAMPLE_CHART,
+            id: 'pair',
+            kind: 'group',
+            groupMode: 'composite',
+            memberIds: ['sample', 'other'],
+        });
+        await chartSettings.save({
+            chartId: 'pair',
+            dial: 1.40625,
+            pointerDeg: 0,
+            orbDeg: 1,
+            crossArms: true,
+            enabledPoints: ['ascendant', 'vesta'],
+        });
+    });
+    expect(await screen.findAllByText('Vesta (transit) = Ascendant')).not.toHaveLength(0);
+    expect(screen.queryByLabelText('Solar arcs')).toBeNull();
+});
+
 test('an event that cannot be saved stays in its form, and a double tap then saves it once', async () => {
     const { connection, reopen } = await openApp('/event?chartId=sample');
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Move');
