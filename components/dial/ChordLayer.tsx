@@ -38,13 +38,24 @@ export function ChordLayer({ model, index, pointer, selected }: ChordLayerProps)
             .map((pair) => pathThrough(...pair.map(({ lonDeg }) => xyAt(model.hubRadius, angleOn(model, lonDeg)))))
             .join('');
     const ringed = model.glyphs.filter(({ point }) => selected?.points.some(({ id }) => id === point.id));
+    // A ring may have moved since the selection was made.
+    const asDrawn = (point: DialPoint): DialPoint =>
+        ringed.find((glyph) => glyph.point.id === point.id)?.point ?? point;
     return (
         <Svg width={model.side} height={model.side} viewBox={viewBoxOf(model)} style={StyleSheet.absoluteFill}>
             <Path
                 {...strokeShape(chords(symmetric.map(({ points }) => points)), lavender, dialSize.line)}
                 opacity={opacity.faint}
             />
-            {selected && <Path {...strokeShape(chords(pairsOf(selected)), gold, dialSize.bold)} />}
+            {selected && (
+                <Path
+                    {...strokeShape(
+                        chords(pairsOf({ ...selected, points: selected.points.map(asDrawn) })),
+                        gold,
+                        dialSize.bold,
+                    )}
+                />
+            )}
             {ringed.flatMap(({ point, x, y, trueDeg }) => {
                 const end = xyAt(model.hubRadius, trueDeg);
                 return [
