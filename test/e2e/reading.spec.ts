@@ -284,6 +284,42 @@ test('with all 43 points, a list draws only what is near the screen, down to its
         .toBe(780);
 });
 
+test('an overlay lists what joins its rings, and says whose each point is', async ({ page }) => {
+    await createChart(page, { name: 'First' });
+    await createChart(page, { name: 'Second sample', date: '1985-11-23' });
+    await page.goto('/group');
+    await control(page, 'radio', 'Overlay').click();
+    for (const name of ['First', 'Second sample']) await control(page, 'checkbox', name).click();
+    await button(page, 'Save').click();
+
+    for (const name of ['Aspects', 'Midpoints', 'Pictures', 'Symmetries and triples']) {
+        await tab(page, name).click();
+        await radio(page, 'Second sample').click();
+        await radio(page, 'Sun (Second sample)').click();
+        await expect(rows(page, /Sun \(Second sample\)/).first()).toBeVisible();
+        await picture(page, `overlay-${name.split(' ')[0]}`);
+        await expect(panel(page).locator('[aria-expanded]').filter({ hasNotText: '(First)' })).toHaveCount(0);
+        await expect(panel(page)).not.toContainText(/applying|separating/);
+        await expect(radio(page, 'All')).toHaveCount(name === 'Aspects' ? 1 : 0);
+    }
+    await tab(page, 'Sensitive points').click();
+    await button(page, 'Show the glyph keypad').click();
+    for (const key of ['Sun', 'Midpoint with']) await button(page, key).click();
+    await radio(page, 'Second sample').click();
+    await button(page, 'Sun').click();
+    await expect(panel(page)).toContainText('Read as Sun/Sun (Second sample)');
+    await expect(panel(page)).toContainText(/12°\d\d′\d\d″ Virgo/);
+    await picture(page, 'overlay-formula');
+
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await tab(page, 'Midpoints').click();
+    await expect(async () => {
+        await scrollPanel(page, 10_000);
+        await expect(shown(page, 'The shorter and stouter a branch')).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await screenshot(page, 'reading-wide');
+});
+
 for (const [lang, locale, colorScheme, width] of [
     ['en', 'en-GB', 'dark', 390],
     ['fr', 'fr-FR', 'light', 320],
