@@ -52,10 +52,12 @@ function AspectRow({ aspect }: { aspect: Aspect }): ReactNode {
     const { t } = useTranslation();
     const { dictionary } = useDictionary();
     const { angleDeg, motion } = aspect;
+    // Two people's charts do not move against each other.
+    const still = useWorkspace().chart.groupMode === 'overlay';
     const words = [
         dictionary?.entry(aspectHeadword(angleDeg)).title,
         angleDeg > 0 && formatOrb(angleDeg),
-        motion && t(`reading.aspects.${motion}`),
+        motion && !still && t(`reading.aspects.${motion}`),
     ];
     return <PatternRow pattern={aspect} detail={words.filter(Boolean).join(' · ')} />;
 }

@@ -4,7 +4,7 @@ import type { DialIndex } from '@/hamburg/dial-index';
 import { midpointDeg } from '@/hamburg/dials';
 import { formulaKey, locateFormula, type Formula, type FormulaKind } from '@/hamburg/formula';
 import { makePattern, type Pattern } from '@/hamburg/pattern';
-import { NATAL_RING, onRing, type DialPoint, type Positions } from '@/hamburg/points';
+import { onRing, type DialPoint, type Positions } from '@/hamburg/points';
 
 export interface PlacedFormula {
     /** Selecting it turns the pointer to the sensitive point, at `axisDeg`, and rings its terms. */
@@ -21,10 +21,7 @@ function contactOf(kind: FormulaKind, terms: DialPoint[], found: Pattern): Patte
     return makePattern(kind, [...terms, ...found.points], -found.orbDeg, midpointDeg(terms[0].lonDeg, terms[1].lonDeg));
 }
 
-/**
- * Absent when the chart lacks one of the terms. A term may be a natal point that is switched off. Where no ring is
- * natal, as in an overlay, a term that names no ring is taken from the innermost.
- */
+/** Absent when the chart lacks one of the terms. A term may be a natal point that is switched off. */
 export function placeFormula(
     formula: Formula,
     index: DialIndex,
@@ -32,9 +29,7 @@ export function placeFormula(
     natal: Positions,
 ): PlacedFormula | undefined {
     const { kind } = formula;
-    const home = (drawn.find(({ ring }) => ring === NATAL_RING) ?? drawn[0])?.ring;
-    const terms = formula.terms.map(({ key, ring = home }) => ({ key, ring }));
-    const located = locateFormula(index, { kind, terms }, [...drawn, ...onRing(natal)]);
+    const located = locateFormula(index, formula, [...drawn, ...onRing(natal)]);
     if (!located) return undefined;
     const { lonDeg, points, occupants } = located;
     const shareOfArms = kind === 'midpoint' ? 1 : index.armDeg / index.dial;
