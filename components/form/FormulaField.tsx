@@ -11,7 +11,7 @@ const NO_RINGS: readonly FormulaRing[] = [];
 
 interface FormulaFieldProps {
     label: string;
-    /** Read it with `readTypedFormula`, and preset it with `formulaCodes`. */
+    /** Read it with `readTypedFormula`. */
     value: string;
     onChangeText: (text: string) => void;
     /** The keypad's points: the 22 factors by default. Any point can be typed. */

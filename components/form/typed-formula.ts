@@ -1,6 +1,6 @@
 /** The text of a formula field: how it is read, written out, and edited by the keypad. */
 import type { TFunction } from 'i18next';
-import type { Formula, Term } from '@/hamburg/formula';
+import type { Term } from '@/hamburg/formula';
 import { NATAL_RING } from '@/hamburg/points';
 import * as en from '@/i18n/en';
 import { formulaText, pointName } from '@/i18n/format';
@@ -54,11 +54,6 @@ export function spellOut(t: TFunction, { formula, equals }: TypedFormula, rings?
 function termCode({ key, ring = NATAL_RING }: Term, rings: readonly FormulaRing[]): string {
     const mark = isNamed(ring) ? RING_CODES[ring][0] : rings.find(({ id }) => id === ring)?.mark;
     return POINT_CODES[key][0] + (mark && ring !== NATAL_RING ? ` ${mark}` : '');
-}
-
-/** `VE + MA t − CU`: a field's text for a formula. */
-export function formulaCodes(formula: Formula, rings: readonly FormulaRing[] = []): string {
-    return formulaText(formula, (term) => termCode(term, rings));
 }
 
 /** A point takes the place of the term being written. */

@@ -1,15 +1,9 @@
 import fc from 'fast-check';
-import {
-    formulaCodes,
-    readTypedFormula,
-    spellOut,
-    withOperator,
-    withoutLast,
-    withTerm,
-} from '@/components/form/typed-formula';
+import { readTypedFormula, spellOut, withOperator, withoutLast, withTerm } from '@/components/form/typed-formula';
 import { FORMULA_KINDS, OPERATORS } from '@/hamburg/formula';
 import { POINTS } from '@/hamburg/points';
 import { TRANSLATORS } from '@/i18n';
+import { formulaText } from '@/i18n/format';
 
 const RINGS = [{ id: 'chart-7', label: 'Partner', mark: '2' }];
 
@@ -21,7 +15,12 @@ test('any formula is read back from its codes', () => {
     fc.assert(
         fc.property(fc.constantFrom(...FORMULA_KINDS), fc.tuple(term, term, term), (kind, terms) => {
             const formula = { kind, terms: terms.slice(0, OPERATORS[kind].length + 1) };
-            expect(readTypedFormula(formulaCodes(formula, RINGS), RINGS)).toEqual({ ok: true, value: { formula } });
+            expect(
+                readTypedFormula(
+                    formulaText(formula, (each) => withTerm('', each, RINGS)),
+                    RINGS,
+                ),
+            ).toEqual({ ok: true, value: { formula } });
         }),
         { seed: 3, numRuns: 300 },
     );
