@@ -61,7 +61,7 @@ export function ImportPreview({ file, hasTypedText, onClose, onImported }: Impor
 
     return (
         <Screen
-            title={t('data.import.title')}
+            title={t('data.import.preview')}
             subtitle={`${t(`data.import.format.${file.format}`)} · ${t('data.import.records', counted(t, entries.length))}`}
             help={t('data.import.help', { returnObjects: true })}
             actions={!touched && <IconButton icon="folder" label={t('data.import.another')} onPress={onClose} />}

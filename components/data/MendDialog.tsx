@@ -1,7 +1,8 @@
 /** Corrects one record of a file, with the file's own lines in view. */
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
+import { DiscardDialog } from '@/components/form/DiscardDialog';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TimeField } from '@/components/form/TimeField';
 import { OffsetField } from '@/components/places/OffsetField';
@@ -21,6 +22,7 @@ interface MendDialogProps {
 export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactNode {
     const { t } = useTranslation();
     const form = useMendForm(entry.fields);
+    const [leaving, setLeaving] = useState(false);
     const errorOf = (...own: EntryFault[]): string =>
         problemsText(
             t,
@@ -35,7 +37,7 @@ export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactN
             title={t('data.mend.title', { line: entry.line })}
             confirmLabel={t('common.apply')}
             onConfirm={confirm}
-            onCancel={onCancel}
+            onCancel={form.edited ? () => setLeaving(true) : onCancel}
         >
             <Notice text={problemsText(t, entry.problems) || t('data.mend.source')}>
                 <Text variant="caption" tone="quiet" numberOfLines={8} selectable>
@@ -43,7 +45,7 @@ export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactN
                 </Text>
             </Notice>
             <Field
-                label={t('data.mend.name')}
+                label={t('editor.name.label')}
                 value={form.name}
                 onChangeText={(name) => form.change({ name })}
                 error={errorOf('missingName', 'nameTooLong')}
@@ -54,7 +56,7 @@ export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactN
                 {!form.timeUnknown && <TimeField field={form.time} />}
             </FieldRow>
             <SwitchRow
-                label={t('data.mend.timeUnknown')}
+                label={t('form.timeUnknown')}
                 value={form.timeUnknown}
                 onChange={(timeUnknown) => form.change({ timeUnknown })}
             />
@@ -70,6 +72,7 @@ export function MendDialog({ entry, onMend, onCancel }: MendDialogProps): ReactN
                 />
             )}
             {form.shownFaults.length > 0 && <Notice kind="error" text={problemsText(t, form.shownFaults)} />}
+            {leaving && <DiscardDialog onConfirm={onCancel} onCancel={() => setLeaving(false)} />}
         </Dialog>
     );
 }

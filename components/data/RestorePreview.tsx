@@ -1,7 +1,7 @@
 /** What a backup would add or change, and the button that restores it. */
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, EmptyState, ResultRow, Screen, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, Column, EmptyState, IconButton, ResultRow, Screen, SwitchRow, Text } from '@/components/ui';
 import { momentText } from '@/i18n/format';
 import type { RestorePlan } from '@/records/restore-plan';
 import { applyRestore, type UserData } from '@/services/storage/backups';
@@ -43,18 +43,15 @@ export function RestorePreview({ plan, userData, onRestored, onClose }: RestoreP
             title={t('data.restore.title')}
             subtitle={t('data.restore.madeOn', { moment: momentText(t, { datetimeLocal: madeAt }) })}
             help={t('data.backup.help', { returnObjects: true })}
+            actions={progress === undefined && <IconButton icon="x" label={t('common.close')} onPress={onClose} />}
             footer={
                 progress === undefined ? (
-                    <>
-                        {hasWork && (
-                            <Button
-                                kind={overwriteNewer ? 'danger' : 'main'}
-                                label={t(overwriteNewer ? 'data.restore.applyAndReplace' : 'data.restore.apply')}
-                                onPress={restore}
-                            />
-                        )}
-                        <Button kind="second" label={t(hasWork ? 'common.cancel' : 'common.close')} onPress={onClose} />
-                    </>
+                    <Button
+                        kind={overwriteNewer ? 'danger' : 'main'}
+                        label={t(overwriteNewer ? 'data.restore.applyAndReplace' : 'data.restore.apply')}
+                        onPress={restore}
+                        disabled={!hasWork}
+                    />
                 ) : (
                     <Underway label={t('data.restore.underway')} progress={progress} onCancel={cancel} />
                 )

@@ -8,7 +8,7 @@ interface UnderwayProps {
     onCancel: () => void;
 }
 
-/** Takes the place of the button that started long work. Cancel stands aside, where a double tap cannot reach it. */
+/** Takes the place of the button that started long work. Cancel stands higher, clear of a double tap. */
 export function Underway({ label, progress, onCancel }: UnderwayProps): ReactNode {
     const { t } = useTranslation();
     return (

@@ -12,6 +12,7 @@ type PlainFields = Required<Pick<EntryFields, 'name' | 'note' | 'timeUnknown'>>;
 
 export interface MendForm extends PlainFields {
     change: (changes: Partial<PlainFields>) => void;
+    edited: boolean;
     date: TypedDate;
     time: TypedTime;
     place: TypedPlace;
@@ -58,9 +59,16 @@ export function useMendForm(given: EntryFields): MendForm {
         note: plain.note.trim() || undefined,
     };
     const faults = faultsOf(fields);
+    const texts = JSON.stringify([
+        plain,
+        place.name,
+        [date, time, place.lat, place.lon, offset].map(({ text }) => text),
+    ]);
+    const [firstTexts] = useState(texts);
     return {
         ...plain,
         change: (changes) => setPlain({ ...plain, ...changes }),
+        edited: texts !== firstTexts,
         date,
         time,
         place,

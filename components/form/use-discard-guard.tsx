@@ -2,8 +2,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/ui';
+import { DiscardDialog, type DiscardWords } from './DiscardDialog';
 import { useBrowserGuard } from './use-browser-guard';
 
 interface DiscardGuard {
@@ -13,8 +12,7 @@ interface DiscardGuard {
     release: () => void;
 }
 
-export function useDiscardGuard(unsaved: boolean, words: 'form.discard' | 'quiz.leave' = 'form.discard'): DiscardGuard {
-    const { t } = useTranslation();
+export function useDiscardGuard(unsaved: boolean, words?: DiscardWords): DiscardGuard {
     const navigation = useNavigation();
     const released = useRef(false);
     const [leaving, setLeaving] = useState<NavigationAction>();
@@ -28,12 +26,8 @@ export function useDiscardGuard(unsaved: boolean, words: 'form.discard' | 'quiz.
             released.current = true;
         },
         question: leaving && (
-            <Dialog
-                title={t(`${words}.title`)}
-                text={t(`${words}.text`)}
-                confirmLabel={t(`${words}.confirm`)}
-                cancelLabel={t(`${words}.cancel`)}
-                danger
+            <DiscardDialog
+                words={words}
                 onConfirm={() => {
                     setLeaving(undefined);
                     navigation.dispatch(leaving);

@@ -1,11 +1,10 @@
 /** The dial as SVG text, from the same shapes as on the screen, in the day palette. */
 import type { TFunction } from 'i18next';
 import { faceShapes, viewBoxOf } from '@/components/dial/dial-shapes';
-import { DAY, dialSize, fileFont, space, typography } from '@/theme';
+import { DAY, fileFont, space, typography } from '@/theme';
 import { attributes, markup, type Markup } from './markup';
-import { captionLines, sharedDial, type SharedChart } from './shared-chart';
+import { captionLines, sharedDial, SIDE, type SharedChart } from './shared-chart';
 
-const SIDE = dialSize.largest;
 const MARGIN = space.xxl;
 const WIDTH = SIDE + 2 * MARGIN;
 /** SVG cannot wrap a line, so a long one is set smaller. A letter is taken to be this share of its size wide. */
@@ -19,7 +18,7 @@ interface Line {
 
 /** An `svg` element, to stand in a page or in another drawing. */
 export function dialMarkup(shared: SharedChart): Markup {
-    const model = sharedDial(shared, SIDE);
+    const model = sharedDial(shared);
     const { paths, labels } = faceShapes(model, DAY);
     return markup`<svg viewBox="${viewBoxOf(model)}" width="${SIDE}" height="${SIDE}">
 ${paths.map((path) => markup`<path${attributes({ ...path })}/>\n`)}

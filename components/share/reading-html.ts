@@ -49,7 +49,7 @@ function usersText(label: string | undefined, body: string): Markup {
 function cover(t: TFunction, shared: SharedChart): Markup {
     const [summary, details] = captionLines(t, shared);
     const legend = legendLines(shared).map(({ text, fill }) => markup`<span style="color: ${fill}">${text}</span>`);
-    return markup`<div class="cover">
+    return markup`<div>
 <header><p class="capitals">${t('share.reading.kicker')}</p><h1>${shared.chart.name}</h1>
 <p>${summary}</p><p class="quiet">${details}</p></header>
 <figure><div role="img" aria-label="${t('share.dialName', { dial: DIAL_NAMES[shared.view.dial] })}">
@@ -108,10 +108,10 @@ export function readingHtml(shared: SharedChart, { dictionary, interpretations, 
 <title>${chart.name}</title><style>${READING_STYLE}</style></head>
 <body>${glyphDefinitions(shared)}<main>
 ${cover(t, shared)}
-<section><h2>${t('reading.panels.positions')}</h2>
+<section class="chapter"><h2>${t('reading.panels.positions')}</h2>
 ${horoscope.cuspsDeg && markup`<p class="quiet">${housesText(t, shared)}</p>`}
 ${rings.map((ring) => positionsTable(t, shared, ring))}</section>
-<section><h2>${t('share.reading.trees')}</h2>
+<section class="chapter"><h2>${t('share.reading.trees')}</h2>
 <p class="quiet">${t('share.reading.treesLead', reach)} ${view.crossArms && t('share.reading.crossArms')}</p>
 ${readingTrees(shared, dictionary, interpretations).map((tree) => treeSection(t, shared, tree))}</section>
 ${notes.length > 0 && notesSection(t, notes)}

@@ -17,7 +17,7 @@ header, figure, footer { text-align: center; }
 figure { margin: 2rem 0; }
 figure svg { max-width: 100%; height: auto; }
 figcaption span { display: inline-block; max-width: 100%; margin: .5rem .6rem 0; }
-footer { margin-top: 3rem; }
+footer { margin-top: 3rem; text-wrap: balance; }
 .quiet { color: ${DAY.quiet}; font-size: .87rem; }
 .capitals, thead th { color: ${DAY.gold}; font-size: .75rem; font-weight: 600; letter-spacing: .12em; text-transform: uppercase; }
 .caution { margin-top: .5rem; padding: .6rem 1rem; border: 1px solid ${DAY.chip}; border-radius: .8rem; }
@@ -37,17 +37,17 @@ ol + p { margin-top: .7rem; }
 blockquote { margin: .5rem 0 .2rem; padding-left: .8rem; border-left: 2px solid ${DAY.lavender}; }
 blockquote .quiet { color: ${DAY.lavender}; }
 .written { color: ${DAY.text}; white-space: pre-wrap; }
-h2, h2 + p, .root { break-after: avoid; }
+h2, h2 + p, .root, li:first-child:not(:last-child) { break-after: avoid; }
 li, tr, figure, .root { break-inside: avoid; }
 @page { margin: 18mm; @bottom-center { content: counter(page); color: ${DAY.quiet}; font: 8pt ${fileFont.sans}; } }
 @media print {
     :root { font-size: 10pt; }
     body { background: none; }
     main { max-width: none; padding: 0; }
-    header { padding-top: 1.5rem; }
+    header { padding: 15mm 0 5mm; }
     figure svg { width: 165mm; }
-    .cover { break-after: page; }
-    .cover + section h2 { margin-top: 0; }
+    .chapter { break-before: page; }
+    .chapter h2 { margin-top: 0; }
     .table { overflow: visible; }
 }
 `,

@@ -1,7 +1,8 @@
 /** The midpoint trees of a chart's personal points, with the texts that a shared reading gives for them. */
 import { indexRings } from '@/components/chart/chart-rings';
+import { ownTextsOf } from '@/components/dictionary/own-texts';
 import type { Dictionary, Entry } from '@/content/dictionary';
-import { combinationHeadword, TARGET_TYPE_OF } from '@/content/headwords';
+import { combinationHeadword } from '@/content/headwords';
 import { findMidpoints } from '@/hamburg/axes';
 import type { Pattern } from '@/hamburg/pattern';
 import { isPersonal, type DialPoint } from '@/hamburg/points';
@@ -30,13 +31,10 @@ export function readingTrees(
     interpretations: readonly Interpretation[],
 ): Tree[] {
     const entryOf = (points: DialPoint[]): Entry => dictionary.entry(combinationHeadword(points.map(({ key }) => key)));
-    const ownOf = ({ type, key, title }: Entry): Meaning['own'] =>
-        interpretations
-            .filter(
-                ({ targetType, targetKey, lang }) =>
-                    targetKey === key && targetType === TARGET_TYPE_OF[type] && lang === dictionary.language,
-            )
-            .map(({ body }) => ({ title, body }));
+    const ownOf = (entry: Entry): Meaning['own'] =>
+        ownTextsOf(interpretations, entry)
+            .filter(({ lang }) => lang === dictionary.language)
+            .map(({ body }) => ({ title: entry.title, body }));
 
     /** What the user wrote for A/B also speaks for A/B = C. */
     function meaningOf(points: DialPoint[]): Meaning {

@@ -7,12 +7,15 @@ import { layOutDial, type DialModel } from '@/components/dial/dial-model';
 import { DIAL_NAMES } from '@/i18n/format';
 import { isCastFromMoment } from '@/records/chart';
 import { writeOffset, writePlace } from '@/records/write-place';
+import { dialSize } from '@/theme';
 
 /** Its rings are coloured from the day palette. */
 export type SharedChart = Pick<WorkspaceValue, 'chart' | 'horoscope' | 'rings' | 'view'>;
 
-export function sharedDial({ horoscope, rings, view }: SharedChart, side: number): DialModel {
-    return layOutDial({ side, dial: view.dial, rings, ...housesOnDial(horoscope, view.houseView) });
+export const SIDE = dialSize.largest;
+
+export function sharedDial({ horoscope, rings, view }: SharedChart): DialModel {
+    return layOutDial({ side: SIDE, dial: view.dial, rings, ...housesOnDial(horoscope, view.houseView) });
 }
 
 /** When and where; then what a colleague needs to draw the same dial. */

@@ -5,7 +5,7 @@ import {
     type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,7 +35,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const sheet = useRef<BottomSheetModal>(null);
-    useEffect(() => sheet.current?.present(), []);
+    useLayoutEffect(() => {
+        const modal = sheet.current;
+        modal?.present();
+        // Left to itself, a sheet that is unmounted before it has begun to rise stays on the screen.
+        return () => modal?.dismiss();
+    }, []);
     useEscape(onClose);
     // A link in the sheet opens its screen underneath it.
     const navigation = useNavigation();
