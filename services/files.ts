@@ -21,7 +21,7 @@ export async function pickFile(): Promise<Uint8Array | undefined> {
         return await file.bytes();
     } finally {
         // iOS hands over a temporary copy. Android hands over the user's own file.
-        if (Platform.OS === 'ios') file.delete();
+        if (Platform.OS === 'ios') discard(file);
     }
 }
 
@@ -40,10 +40,14 @@ export async function handOver(outgoing: OutgoingFile): Promise<void> {
 
 /** Removes the copies made for the share sheet. The app also does so as it starts, in case it was closed too soon. */
 export function clearOutbox(): void {
+    discard(outbox());
+}
+
+/** A copy that will not go must not fail the work that it served: the system empties these folders too. */
+function discard(copy: File | Directory): void {
     try {
-        if (outbox().exists) outbox().delete();
+        if (copy.exists) copy.delete();
     } catch (error) {
-        // The next start tries again.
         console.warn(error);
     }
 }

@@ -87,13 +87,12 @@ test('only the two lookups leave the app, and they carry nothing of a chart', as
         ...ORBITS.map(({ designation }) => `GET /orbits?des=${designation}&full-prec=1`).sort(),
         'GET /places?q=Zzyzx+Hamlet',
     ]);
-    // SQLite's worker gives its own script as the referrer of its WebAssembly file.
-    const headers = requests.flatMap((request) => Object.entries(request.headers));
-    expect(
-        Object.fromEntries(
-            headers.filter(([name, value]) => value && !PLAIN_HEADER.test(name) && !value.endsWith('.js')),
-        ),
-    ).toEqual({});
+    const headers = others.flatMap((request) => Object.entries(request.headers));
+    expect(headers.filter(([name, value]) => value && !PLAIN_HEADER.test(name))).toEqual([]);
+
+    // Fonts name the page whatever its policy, but are fetched only as it loads, from the host that has just served it.
+    const namingThePage = requests.filter(({ headers: { referer } }) => referer && !referer.endsWith('.js'));
+    expect(namingThePage.map(({ line }) => line).filter((line) => !line.endsWith('.ttf'))).toEqual([]);
 });
 
 test('no production script holds a stand-in', () => {
