@@ -22,7 +22,7 @@ export const size = {
     medal: 76,
     moon: 56,
     tableDate: 92,
-    tableCell: 100,
+    tableCell: 108,
     emblem: 120,
     ring: 60,
     largeRing: 148,

@@ -1,17 +1,19 @@
 /**
  * A table that scrolls both ways. Its header stands outside the list of rows, and each date slides by as much as the
- * table has scrolled sideways, so both stay in view.
+ * table has scrolled sideways, so both stay in view. Only the rows and columns near the screen are drawn.
  */
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
+    useAnimatedReaction,
     useAnimatedScrollHandler,
     useAnimatedStyle,
     useSharedValue,
     type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { momentHref } from '@/components/chart/chart-links';
 import { Glyph, List, Text, Touch } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
@@ -28,9 +30,20 @@ const SCREENS_DRAWN = 3;
 export function EphemerisTable({ clocks, columns }: { clocks: readonly string[]; columns: Columns }): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const width = size.tableCell * useWindowDimensions().fontScale;
+    const { width: screenWidth, fontScale } = useWindowDimensions();
+    const width = size.tableCell * fontScale;
     const scrolled = useSharedValue(0);
     const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.x));
+    const [screens, setScreens] = useState(0);
+    useAnimatedReaction(
+        () => Math.round(scrolled.get() / screenWidth),
+        (now, before) => {
+            if (now !== before) scheduleOnRN(setScreens, now);
+        },
+    );
+    const columnAt = (screen: number): number => Math.max(0, Math.round((screen * screenWidth) / width));
+    const drawn = { from: columnAt(screens - 1), to: columnAt(screens - 1 + SCREENS_DRAWN) };
+
     const writeCell = cellWriter(t);
     const names = columns.points.map((key) => pointName(t, key));
     const describe = (cell: Cell | undefined, column: number): string => `${names[column]} ${writeCell(cell)}`;
@@ -57,9 +70,16 @@ export function EphemerisTable({ clocks, columns }: { clocks: readonly string[];
                 </View>
                 <List
                     data={clocks}
-                    keyExtractor={String}
+                    keyExtractor={(_, row) => String(row)}
                     renderItem={({ item }) => (
-                        <Row clock={item} columns={columns} width={width} scrolled={scrolled} describe={describe} />
+                        <Row
+                            clock={item}
+                            columns={columns}
+                            width={width}
+                            scrolled={scrolled}
+                            drawn={drawn}
+                            describe={describe}
+                        />
                     )}
                     initialNumToRender={FIRST_ROWS}
                     windowSize={SCREENS_DRAWN}
@@ -78,10 +98,12 @@ interface RowProps {
     /** Of one cell. */
     width: number;
     scrolled: SharedValue<number>;
+    /** The columns to draw, up to but without `to`. */
+    drawn: { from: number; to: number };
     describe: (cell: Cell | undefined, column: number) => string;
 }
 
-function Row({ clock, columns, width, scrolled, describe }: RowProps): ReactNode {
+function Row({ clock, columns, width, scrolled, drawn, describe }: RowProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const router = useRouter();
@@ -94,16 +116,25 @@ function Row({ clock, columns, width, scrolled, describe }: RowProps): ReactNode
     return (
         <Touch label={[date, ...cells.map(describe)].join(', ')} onPress={open} style={styles.row}>
             <DateCell scrolled={scrolled} text={dateText(t, clock, 'shortMonth')} />
-            {cells.map((cell, column) => (
-                <View key={column} style={[styles.cell, { width }]}>
-                    <Text variant="caption" tone={cell?.retrograde ? 'error' : 'text'}>
-                        {cell?.retrograde && `${t('names.retrogradeMark')} `}
-                        {cell?.degrees ?? '–'}
-                    </Text>
-                    {cell?.sign && <Glyph name={cell.sign} size={size.smallGlyph} />}
-                </View>
+            <View style={{ width: width * drawn.from }} />
+            {cells.slice(drawn.from, drawn.to).map((cell, place) => (
+                <PositionCell key={drawn.from + place} cell={cell} width={width} />
             ))}
         </Touch>
+    );
+}
+
+function PositionCell({ cell, width }: { cell?: Cell; width: number }): ReactNode {
+    const styles = useStyles();
+    const { t } = useTranslation();
+    return (
+        <View style={[styles.cell, { width }]}>
+            <Text variant="caption" tone={cell?.retrograde ? 'error' : 'text'}>
+                {cell?.retrograde && `${t('names.retrogradeMark')} `}
+                {cell?.degrees ?? '–'}
+            </Text>
+            {cell?.sign && <Glyph name={cell.sign} size={size.smallGlyph} />}
+        </View>
     );
 }
 

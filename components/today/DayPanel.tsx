@@ -1,16 +1,21 @@
 /** Today's first sub-tab: the axes of the day, and what the Moon does next. */
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/chart/workspace-context';
 import { MoonEventItem } from '@/components/eclipses/MoonEventItem';
 import { FavouriteContacts } from '@/components/forecast/FavouriteContacts';
-import { Column, Heading } from '@/components/ui';
+import { Column, Heading, Loading } from '@/components/ui';
 import { nextMoonEvents } from '@/hamburg/moon-events';
 import { jdUtOf } from '@/records/chart';
 import { placeOfChart } from '@/records/moment-chart';
 import { AxisCard } from './AxisCard';
 
+/** It lets the dial be drawn first. */
 export function DayPanel(): ReactNode {
+    return useDeferredValue(true, false) ? <DayCards /> : <Loading />;
+}
+
+function DayCards(): ReactNode {
     const { t } = useTranslation();
     const { chart } = useWorkspace();
     const { lunation, eclipse } = nextMoonEvents(jdUtOf(chart));

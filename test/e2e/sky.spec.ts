@@ -198,6 +198,7 @@ test('the ephemeris keeps its header and its dates in view, and a row opens as a
     await shown(page, /^Pluto$/).scrollIntoViewIfNeeded();
     await expect(shown(page, /^Pluto$/)).toBeInViewport();
     await expect(shown(page, /^20 Jul 2025$/)).toBeInViewport({ ratio: 1 });
+    await expect(shown(page, 'R 32°42′50″')).toBeInViewport();
     await screenshot(page, 'ephemeris-dial');
     await shown(page, /^20 Jul 2025$/).click();
     await expect(control(page, 'heading', 'Sky of 20 July 2025')).toBeVisible();
