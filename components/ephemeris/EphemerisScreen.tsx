@@ -96,7 +96,7 @@ export function EphemerisScreen(): ReactNode {
                 <OrbitNotices smallBodies={smallBodies} />
                 {unfolded && <Button label={t('ephemeris.show')} onPress={toggle} />}
             </ScrollView>
-            {!unfolded && filled && <EphemerisTable clocks={clocks} columns={columns} />}
+            {!unfolded && filled && <EphemerisTable key={points.join()} clocks={clocks} columns={columns} />}
             {!unfolded && points.length === 0 && (
                 <EmptyState icon="eye" title={t('ephemeris.noPoints.title')} text={t('ephemeris.noPoints.text')}>
                     <Button label={t('ephemeris.noPoints.choose')} onPress={() => setChoosing(true)} />

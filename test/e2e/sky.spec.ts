@@ -202,6 +202,13 @@ test('the ephemeris keeps its header and its dates in view, and a row opens as a
     await screenshot(page, 'ephemeris-dial');
     await shown(page, /^20 Jul 2025$/).click();
     await expect(control(page, 'heading', 'Sky of 20 July 2025')).toBeVisible();
+
+    await button(page, 'Back').click();
+    await button(page, 'Points').click();
+    await button(page, 'None').first().click();
+    await button(page, 'None').click();
+    await button(page, 'Close').click();
+    await expect(shown(page, '9°26′06″')).toBeInViewport();
 });
 
 test('the ephemeris refuses rows past its limits, and copies 366 of any points', async ({ page }) => {
