@@ -1,5 +1,5 @@
 /** Planetary pictures: A+B−C = D is two pairs with one sum, A+B = C+D, so they are neighbours among the sorted sums. */
-import { signedDeg } from '@/astronomy/angles';
+import { distanceDeg, signedDeg } from '@/astronomy/angles';
 import { placeOf, type DialIndex } from './dial-index';
 import { midpointDeg } from './dials';
 import { listed, makePattern, type Pattern } from './pattern';
@@ -56,6 +56,12 @@ function isDirectedTo(natal: DialPoint, directed: DialPoint): boolean {
     return natal.key === directed.key && natal.ring === NATAL_RING && directed.ring === DIRECTED_RING;
 }
 
+function mirrorsAdvancedAngles(points: DialPoint[]): boolean {
+    const keys = ['midheaven', 'advancedAscendant', 'ascendant', 'advancedMeridian'];
+    const [a, b, c, d] = points.map(({ lonDeg }) => lonDeg);
+    return points.every(({ key }, place) => key === keys[place]) && distanceDeg(a + b - c - d) <= SLACK_DEG;
+}
+
 /** Two pairs with one sum, ranked. A picture measures the gap between the sums, a symmetry that between their halves. */
 export function findEqualSums(index: DialIndex, kind: 'picture' | 'symmetry', point?: DialPoint): Pattern[] {
     const { points, firsts, seconds, dial } = index;
@@ -70,8 +76,9 @@ export function findEqualSums(index: DialIndex, kind: 'picture' | 'symmetry', po
         const b = points[seconds[earlier]];
         const c = points[firsts[later]];
         const d = points[seconds[later]];
-        // A + directed B = directed A + B at any arc, and so says nothing.
+        // A + directed B = directed A + B at any arc, and so says nothing. The advanced angles are directed too.
         if (a.key === c.key && isDirectedTo(a, c) && isDirectedTo(d, b)) continue;
+        if (b.key === 'advancedAscendant' && mirrorsAdvancedAngles([a, b, c, d])) continue;
         const orbDeg = signedDeg(a.lonDeg + b.lonDeg - c.lonDeg - d.lonDeg, dial) / sumsPerOrb;
         patterns.push(makePattern(kind, [a, b, c, d], orbDeg, midpointDeg(a.lonDeg, b.lonDeg)));
     }

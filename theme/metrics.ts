@@ -29,6 +29,7 @@ export const size = {
     textArea: 140,
     rowLabel: 116,
     narrowField: 144,
+    glow: 220,
     dialog: 420,
     /** The widest that a column of text or a sheet grows. */
     column: 680,

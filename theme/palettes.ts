@@ -61,7 +61,7 @@ export const NIGHT: Palette = {
     edge: '#8a82a6',
     hairline: '#8a82a633',
     scrim: '#07020fb8',
-    glow: '#2a1260',
+    glow: '#200e47',
     ...hues('#7fa9ec', '#db9b68', '#72ce9d', '#ab8ff3', '#ed8e9e'),
 };
 

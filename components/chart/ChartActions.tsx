@@ -8,18 +8,21 @@ import { useWrite } from '@/hooks/use-write';
 import type { Chart } from '@/records/chart';
 import { chartHref } from './chart-links';
 import { CHART_TOOLS, type ChartState } from './chart-tools';
+import type { ViewControl } from './workspace-context';
 
 interface ChartActionsProps extends ChartState {
     chart: Chart;
+    /** A chart is saved as it is being looked at. */
+    control: ViewControl;
     /** A tab stays where it is, and the chart saved from it opens in front. */
     onTab?: boolean;
 }
 
 /** The buttons in a chart's header: save it if it is not saved, and the tools that work on it. */
-export function ChartActions({ chart, saved, memberIds, onTab }: ChartActionsProps): ReactNode {
+export function ChartActions({ chart, control, saved, memberIds, onTab }: ChartActionsProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
-    const { charts } = useStores();
+    const { charts, chartSettings } = useStores();
     const write = useWrite();
     const toast = useToast();
     const [open, setOpen] = useState(false);
@@ -28,10 +31,14 @@ export function ChartActions({ chart, saved, memberIds, onTab }: ChartActionsPro
 
     const save = async (): Promise<void> => {
         setSaving(true);
-        await write(charts.save({ ...chart, id: undefined }), ({ id }) => {
+        const stored = await charts
+            .save({ ...chart, id: undefined })
+            .catch(() => toast(t('common.saveFailed'), 'error'));
+        if (stored) {
             toast(t('chart.saved'));
-            router[onTab ? 'push' : 'replace'](chartHref(id));
-        });
+            await write(chartSettings.save({ ...control.view, chartId: stored.id, pointerDeg: control.pointer.get() }));
+            router[onTab ? 'push' : 'replace'](chartHref(stored.id));
+        }
         setSaving(false);
     };
     return (

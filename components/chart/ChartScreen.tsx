@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui';
 import { usePalette } from '@/contexts/palette';
 import { useStored } from '@/contexts/stores';
 import { isInvalidGroup, type Chart } from '@/records/chart';
-import { chartFromAddress } from './chart-links';
+import { chartFromAddress, openingFromAddress, type Opening } from './chart-links';
 import { chartRings } from './chart-rings';
 import { chartSummary } from './chart-summary';
 import { ChartActions } from './ChartActions';
@@ -18,18 +18,30 @@ import { useHoroscope } from './use-horoscope';
 import { Workspace } from './Workspace';
 
 export function ChartScreen(): ReactNode {
-    const { id, panel, moment } = useLocalSearchParams<{ id: string; panel: string; moment?: string }>();
+    const { id, panel, moment, opening } = useLocalSearchParams<{
+        id: string;
+        panel: string;
+        moment?: string;
+        opening?: string;
+    }>();
     const stored = useStored(({ charts }) => charts.get(id));
     const chart = stored ?? chartFromAddress(moment);
     if (!chart) return <DeadEnd reason="chartGone" homeward />;
     if (isInvalidGroup(chart)) return <InvalidGroup group={chart} />;
-    return <OpenChart key={id} chart={chart} saved={!!stored} panelKey={panel} />;
+    return <OpenChart key={id} chart={chart} saved={!!stored} panelKey={panel} opening={openingFromAddress(opening)} />;
 }
 
-function OpenChart({ chart, saved, panelKey }: { chart: Chart; saved: boolean; panelKey: string }): ReactNode {
+interface OpenChartProps {
+    chart: Chart;
+    saved: boolean;
+    panelKey: string;
+    opening?: Opening;
+}
+
+function OpenChart({ chart, saved, panelKey, opening }: OpenChartProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
-    const control = useChartView(chart.id);
+    const control = useChartView(chart.id, opening);
     const { enabledPoints } = control.view;
     const palette = usePalette();
     const [memberIds, setMemberIds] = useState<string[]>();
@@ -43,7 +55,7 @@ function OpenChart({ chart, saved, panelKey }: { chart: Chart; saved: boolean; p
             title={chart.name}
             subtitle={chartSummary(t, chart)}
             help={t('chart.help', { returnObjects: true })}
-            actions={<ChartActions chart={chart} saved={saved} memberIds={memberIds} />}
+            actions={<ChartActions chart={chart} control={control} saved={saved} memberIds={memberIds} />}
             scroll={false}
             plain
         >

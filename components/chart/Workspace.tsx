@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { useWindowDimensions, type FlatList } from 'react-native';
 import type { DialRing } from '@/components/dial/dial-model';
 import type { Chart } from '@/records/chart';
-import { size } from '@/theme';
+import { dialSize, size } from '@/theme';
 import { indexRings } from './chart-rings';
 import type { ChartHoroscope } from './use-horoscope';
 import { useSelectionState } from './use-selection-state';
@@ -21,7 +21,7 @@ interface WorkspaceProps extends WorkspaceParts {
 export function Workspace({ chart, horoscope, rings, control, ...parts }: WorkspaceProps): ReactNode {
     const { dial, orbDeg, crossArms } = control.view;
     const { width, height } = useWindowDimensions();
-    const wide = width >= size.wide || width > height;
+    const wide = width >= (width > height ? dialSize.largest : size.wide);
     const scroller = useRef<FlatList<string>>(null);
     const points = rings.flatMap((ring) => ring.points);
     const index = indexRings(rings, { dial, orbDeg, crossArms });

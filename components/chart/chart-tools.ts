@@ -57,7 +57,7 @@ export const CHART_TOOLS: readonly ChartTool[] = [
         href: ({ id }) => ({ pathname: '/eclipses', params: { chart: id } }),
     },
     {
-        icon: 'trending-up',
+        icon: 'activity',
         labelKey: 'curves.title',
         detailKey: 'curves.toolDetail',
         offered: (chart, saved) => saved && hasOwnPoints(chart),

@@ -6,16 +6,26 @@ import { useSettings } from '@/contexts/settings';
 import { useStores } from '@/contexts/stores';
 import { useWrite } from '@/hooks/use-write';
 import { BASE_POINTS } from '@/hamburg/points';
+import type { Opening } from './chart-links';
 import type { ChartView, ViewControl } from './workspace-context';
 
-export function useChartView(chartId: string): ViewControl {
+export function useChartView(chartId: string, opening?: Opening): ViewControl {
     const { charts, chartSettings } = useStores();
     const { defaultDial, defaultOrb, defaultOptional } = useSettings();
     const write = useWrite();
     const [own, setOwn] = useState<Partial<ChartView> | undefined>(() => chartSettings.get(chartId));
-    const pointer = usePointer(chartSettings.get(chartId)?.pointerDeg ?? 0);
-    const enabledPoints = useMemo(() => [...BASE_POINTS, ...defaultOptional], [defaultOptional]);
-    const view: ChartView = { dial: defaultDial, orbDeg: defaultOrb, enabledPoints, crossArms: false, ...own };
+    const pointer = usePointer(chartSettings.get(chartId)?.pointerDeg ?? opening?.pointerDeg ?? 0);
+    const enabledPoints = useMemo(
+        () => [...new Set([...BASE_POINTS, ...defaultOptional, ...(opening?.points ?? [])])],
+        [defaultOptional, opening],
+    );
+    const view: ChartView = {
+        dial: opening?.dial ?? defaultDial,
+        orbDeg: defaultOrb,
+        enabledPoints,
+        crossArms: false,
+        ...own,
+    };
 
     const store = (next: ChartView): void => {
         if (charts.get(chartId)) void write(chartSettings.save({ ...next, chartId, pointerDeg: pointer.get() }));

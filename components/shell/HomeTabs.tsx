@@ -66,6 +66,13 @@ const useStyles = themedStyles((palette) => ({
     },
     tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column, height: size.tabBar },
     tab: { flexGrow: 1, minWidth: size.button, alignItems: 'center', justifyContent: 'center' },
-    disc: { padding: space.sm, borderRadius: radius.pill, overflow: 'hidden' },
+    disc: {
+        width: size.icon + space.lg,
+        aspectRatio: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.pill,
+        overflow: 'hidden',
+    },
     activeDisc: { backgroundColor: palette.goldSoft },
 }));

@@ -33,7 +33,7 @@ export function TodayScreen(): ReactNode {
     return (
         <Screen
             help={[...t('today.help', { returnObjects: true }), ...t('chart.help', { returnObjects: true })]}
-            actions={<ChartActions chart={chart} saved={false} onTab />}
+            actions={<ChartActions chart={chart} control={control} saved={false} onTab />}
             scroll={false}
             plain
         >

@@ -40,6 +40,6 @@ export function StarField(): ReactNode {
 
 const styles = StyleSheet.create({
     field: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    glow: { height: size.dialog },
+    glow: { height: size.glow },
     stars: { position: 'absolute', opacity: opacity.faint },
 });
