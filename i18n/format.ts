@@ -39,6 +39,11 @@ export function numberText(t: TFunction, value: number, decimals: number): strin
     return value.toFixed(decimals).replace('.', t('names.decimalMark')).replace('-', '−');
 }
 
+/** `50,000`. A string's `{{count}}` is written so by itself. */
+export function countText(t: TFunction, count: number): string {
+    return String(count).replace(/\B(?=(\d{3})+$)/g, () => t('names.thousandsMark'));
+}
+
 /** `15 June 1990`, from a date or a clock time. */
 export function dateText(t: TFunction, isoDate: string, months: 'month' | 'shortMonth' = 'month'): string {
     const [year, month, day] = isoDate.slice(0, 10).split('-').map(Number);

@@ -5,7 +5,7 @@ import { Button, Choice, Notice } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
 import { isCastFromMoment } from '@/records/chart';
 import { writeAaf } from '@/records/chart-files/write-aaf';
-import { counted, shortList } from './counts';
+import { shortList } from './counts';
 import { Offer } from './Offer';
 import { useHandOver } from './use-hand-over';
 import { useLocalClock } from './use-local-clock';
@@ -51,12 +51,7 @@ export function AafExport(): ReactNode {
                 />
             )}
             {leftOut.length > 0 && <Notice text={t('data.export.leftOut', { names: shortList(t, leftOut) })} />}
-            <Button
-                kind="second"
-                label={t('data.export.send', counted(t, count))}
-                onPress={send}
-                disabled={count === 0}
-            />
+            <Button kind="second" label={t('data.export.send', { count })} onPress={send} disabled={count === 0} />
         </Offer>
     );
 }

@@ -2,8 +2,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice, List, Notice, SwitchRow } from '@/components/ui';
+import { countText } from '@/i18n/format';
 import { isDoubt, type ChartEntry } from '@/records/chart-files/entry';
-import { countText, shortList } from './counts';
+import { shortList } from './counts';
 import { problemsText } from './entry-text';
 import { EntryRow } from './EntryRow';
 import {

@@ -8,7 +8,6 @@ import { DEFAULT_HOUSE_SYSTEM } from '@/records/chart';
 import type { ChartEntry, EntryFields } from '@/records/chart-files/entry';
 import type { ChartFile } from '@/records/chart-files/read-chart-file';
 import { importOf, mendEntry } from '@/records/chart-files/review';
-import { counted } from './counts';
 import { EntryList } from './EntryList';
 import { isTaken, type Choices } from './import-choices';
 import { MendDialog } from './MendDialog';
@@ -62,7 +61,7 @@ export function ImportPreview({ file, hasTypedText, onClose, onImported }: Impor
     return (
         <Screen
             title={t('data.import.preview')}
-            subtitle={`${t(`data.import.format.${file.format}`)} · ${t('data.import.records', counted(t, entries.length))}`}
+            subtitle={`${t(`data.import.format.${file.format}`)} · ${t('data.import.records', { count: entries.length })}`}
             help={t('data.import.help', { returnObjects: true })}
             actions={!touched && <IconButton icon="folder" label={t('data.import.another')} onPress={onClose} />}
             scroll={false}
@@ -71,7 +70,7 @@ export function ImportPreview({ file, hasTypedText, onClose, onImported }: Impor
                     <Underway label={t('data.import.underway')} progress={progress} onCancel={cancel} />
                 ) : (
                     <Button
-                        label={t('data.import.apply', counted(t, taken.length))}
+                        label={t('data.import.apply', { count: taken.length })}
                         onPress={importTaken}
                         disabled={taken.length === 0}
                     />

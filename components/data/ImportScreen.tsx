@@ -6,7 +6,6 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { useStores } from '@/contexts/stores';
 import type { ChartFile } from '@/records/chart-files/read-chart-file';
 import { createReviewer } from '@/records/chart-files/review';
-import { counted } from './counts';
 import { ImportPreview, type ImportOutcome } from './ImportPreview';
 import { ImportSource } from './ImportSource';
 
@@ -39,8 +38,8 @@ export function ImportScreen(): ReactNode {
     return (
         <Screen title={t('data.import.title')} help={t('data.import.help', { returnObjects: true })}>
             <EmptyState
-                title={t('data.import.imported', counted(t, importedCount))}
-                text={t('data.import.skipped', counted(t, skipped.length))}
+                title={t('data.import.imported', { count: importedCount })}
+                text={t('data.import.skipped', { count: skipped.length })}
             >
                 <Button label={t('data.import.seeCharts')} onPress={() => router.dismissTo('/')} />
                 {skipped.length > 0 && (

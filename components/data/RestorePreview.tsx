@@ -2,10 +2,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, EmptyState, IconButton, ResultRow, Screen, SwitchRow, Text } from '@/components/ui';
-import { momentText } from '@/i18n/format';
+import { countText, momentText } from '@/i18n/format';
 import type { RestorePlan } from '@/records/restore-plan';
 import { applyRestore, type UserData } from '@/services/storage/backups';
-import { countText, shortList } from './counts';
+import { shortList } from './counts';
 import { OUTCOMES, restoreRows, type RestoreRow } from './restore-rows';
 import { Tally } from './Tally';
 import { Underway } from './Underway';

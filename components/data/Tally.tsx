@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Inline, Text } from '@/components/ui';
-import { countText } from './counts';
+import { countText } from '@/i18n/format';
 
 /** A few counts side by side. The first is the key figure. */
 export function Tally({ counts }: { counts: readonly { label: string; count: number }[] }): ReactNode {

@@ -1,10 +1,9 @@
 /** A file's record in words. What could not be read is left out, and named among its problems. */
 import type { TFunction } from 'i18next';
-import { dateText } from '@/i18n/format';
+import { countText, dateText } from '@/i18n/format';
 import type { EntryFields, EntryProblem } from '@/records/chart-files/entry';
 import { LIMITS } from '@/records/limits';
 import { writeLatitude, writeLongitude, writeOffset } from '@/records/write-place';
-import { countText } from './counts';
 
 const LONGEST: Partial<Record<EntryProblem, number>> = {
     nameTooLong: LIMITS.name.max,

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import { countText } from '@/i18n/format';
 import { FILE_LIMITS, FileError } from '@/records/file-text';
-import { countText } from './counts';
 
 /** Why a file was refused, and what to do about it. `wanted` is what it should have held. */
 export function fileProblemText(t: TFunction, error: unknown, wanted: 'backup' | 'charts'): string {

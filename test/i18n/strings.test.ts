@@ -34,3 +34,11 @@ test('dates, positions and numbers are written in each language', () => {
         '−1,25',
     ]);
 });
+
+test('a count is grouped by thousands, and no other number is', () => {
+    expect(TRANSLATORS.en.t('dictionary.entries', { count: 5082 })).toBe('5,082 entries');
+    expect(TRANSLATORS.fr.t('dictionary.entries', { count: 1234567 })).toMatch(/^1\s234\s567 articles$/);
+    expect(TRANSLATORS.en.t('none', { defaultValue: '{{count}} in {{year}}', count: 999, year: 2025 })).toBe(
+        '999 in 2025',
+    );
+});
