@@ -45,6 +45,10 @@ const THEME_AND_I18N = [
         message: 'Sizes come from the theme.',
     },
     { selector: 'JSXText[value=/[a-z]{2}/i]', message: 'Strings go through i18n.' },
+    {
+        selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+        message: 'A phone draws text only inside a Text.',
+    },
 ];
 
 module.exports = defineConfig([

@@ -22,7 +22,7 @@ export function DefaultsCard(): ReactNode {
             <Column gap="sm">
                 <Text variant="label" tone="reading">
                     {t('settings.defaults.dial')}
-                </Text>{' '}
+                </Text>
                 <Track
                     label={t('settings.defaults.dial')}
                     options={DIALS.map((value) => ({ value, label: DIAL_NAMES[value] }))}
