@@ -3,14 +3,7 @@
  * string search over all of them, which is quicker without a JIT than building an index would be.
  */
 import type { Dictionary } from '@/content/dictionary';
-import {
-    combinationHeadword,
-    ENTRY_TYPES,
-    HOUSES,
-    TARGET_TYPE_OF,
-    type EntryType,
-    type Headword,
-} from '@/content/headwords';
+import { ENTRY_TYPES, HOUSES, TARGET_TYPE_OF, type EntryType, type Headword } from '@/content/headwords';
 import { TOPIC_GROUPS } from '@/content/texts';
 import { SIGNS } from '@/hamburg/degrees';
 import { POINTS } from '@/hamburg/points';
@@ -70,7 +63,8 @@ function pageOf(dictionary: Dictionary, hit: Headword): Page {
     return {
         hit,
         title: TARGET_TYPE_OF[hit.type] ? titleOfKey(hit.key) : searchable(title),
-        keywords: searchable(keywords.join(' ')),
+        // A title is also found without its hyphen: `transneptunian`.
+        keywords: searchable([...keywords, title.replaceAll('-', '')].join(' ')),
         body: searchable([line, body, ...('symbol' in written ? [written.symbol, written.computed] : [])].join(' ')),
     };
 }
@@ -119,11 +113,11 @@ function match(pages: readonly Page[], words: readonly string[]): { hits: Hit[];
 }
 
 /** The entry that a query names, then for a formula what is read with it. */
-function namedBy(dictionary: Dictionary, { named, occupant }: Query): Headword[] {
+function namedBy(dictionary: Dictionary, { named, beside }: Query): Headword[] {
     if (!named) return [];
     return [
         named,
-        ...(occupant ? [combinationHeadword([occupant])] : []),
+        ...(beside ? [beside] : []),
         ...(named.type === 'midpoint' ? branchesOf(dictionary, named)[0] : variantsOf(named)),
         ...topicsUsing(dictionary, named),
     ];
@@ -145,7 +139,8 @@ export function search(dictionary: Dictionary, own: readonly Interpretation[], q
         const others = hits.filter((hit) => ('key' in hit ? hit.key : hit.targetKey) !== named[0].key);
         return { shelf, hits: leading.concat(others), best };
     };
-    const isNamed = ({ shelf }: HitGroup): number => Number(shelf === query.named?.type);
+    const precedence = ({ shelf }: HitGroup): number =>
+        shelf === query.named?.type ? 2 : Number(shelf === query.beside?.type);
     const groups = ENTRY_TYPES.map((shelf) =>
         groupOf(
             shelf,
@@ -153,7 +148,7 @@ export function search(dictionary: Dictionary, own: readonly Interpretation[], q
         ),
     )
         .filter(({ hits }) => hits.length > 0)
-        .sort((one, other) => isNamed(other) - isNamed(one) || other.best - one.best);
+        .sort((one, other) => precedence(other) - precedence(one) || other.best - one.best);
     const ownGroup = groupOf(
         'own',
         named.flatMap((headword) => ownTextsOf(own, headword)),

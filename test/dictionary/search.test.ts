@@ -45,6 +45,9 @@ test.each([
     ['Mars en maison 5', 'mars:5'],
     ['Mars in the 5th house', 'mars:5'],
     ['Milieu-du-Ciel en maison XII', 'midheaven:12'],
+    ['5th house Mars', 'mars:5'],
+    ['Aries point', 'vernalPoint'],
+    ['transneptunian', 'transNeptunian'],
     ['maison 7', '7'],
     ['noeud nord', 'node'],
     ['Bélier', 'aries'],
@@ -57,6 +60,20 @@ test.each([
     ['vulk', 'vulkanus'],
 ])('%s finds %s first', (text, key) => {
     expect(found(text)[0].hits[0].key).toBe(key);
+});
+
+test.each([
+    ['Sun square Moon', 'sun/moon', '90'],
+    ['Sun semi-square North Node', 'sun/node', '45'],
+    ['mars conjunct venus', 'venus/mars', '0'],
+    ['Mars opposé à Vénus', 'venus/mars', '180'],
+    ['le Soleil en trigone avec la Lune noire', 'sun/blackMoon', '120'],
+])('%s finds the pair, then the angle', (text, ...keys) => {
+    expect(
+        found(text)
+            .flatMap(({ hits }) => hits[0].key ?? [])
+            .slice(0, 2),
+    ).toEqual(keys);
 });
 
 test.each(['en', 'fr'])('in %s, the title of an entry finds it first in its group', (language) => {
