@@ -67,7 +67,7 @@ function EntryPage({ dictionary, entry }: { dictionary: Dictionary; entry: Entry
                             <ChartPicker
                                 label={t('dictionary.topics.apply')}
                                 chosenId={undefined}
-                                onChange={(id) => id && router.push(topicInChartHref(entry.key, id))}
+                                onChange={(id) => id && router.navigate(topicInChartHref(entry.key, id))}
                             />
                         </Card>
                     )}

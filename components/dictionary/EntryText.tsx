@@ -21,7 +21,7 @@ export function EntryText({ entry, label }: { entry: Entry; label?: string }): R
                 <Inline gap="none" style={styles.head}>
                     <Touch
                         label={t('dictionary.open', { title })}
-                        onPress={() => router.push(entryHref(entry))}
+                        onPress={() => router.navigate(entryHref(entry))}
                         style={styles.link}
                     >
                         <Text variant="label" tone="lavender" style={styles.label}>

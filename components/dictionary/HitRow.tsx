@@ -1,5 +1,5 @@
 /** An entry, or one of the user's texts, as a row of a list. A tap opens the whole entry. */
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Inline, Text, Tile, Touch } from '@/components/ui';
@@ -36,6 +36,7 @@ export function HitRow({ dictionary, hit, words = [] }: HitRowProps): ReactNode 
     const { t } = useTranslation();
     const styles = useStyles();
     const router = useRouter();
+    const navigation = useNavigation();
     const allOwn = useStored(({ interpretations }) => interpretations.all());
     const isOwn = 'id' in hit;
     const headword = isOwn ? targetOf(hit.targetKey) : hit;
@@ -48,8 +49,12 @@ export function HitRow({ dictionary, hit, words = [] }: HitRowProps): ReactNode 
     const note = isOwn
         ? hit.lang !== dictionary.language && t(`dictionary.own.writtenIn.${hit.lang}`)
         : entry?.composed && t('dictionary.composed');
+    // One entry is pushed over another, so the second tap of two must be turned away here.
+    const open = (): void => {
+        if (navigation.isFocused()) router.push(href);
+    };
     return (
-        <Touch label={`${title}, ${text}`} onPress={() => router.push(href)} style={styles.row}>
+        <Touch label={`${title}, ${text}`} onPress={open} style={styles.row}>
             <Tile glyphs={glyphs} icon={glyphs.length > 0 ? undefined : SHELF_ICONS[entry?.type ?? 'own']} />
             <Column gap="none" fill>
                 <Inline>

@@ -10,6 +10,7 @@ import { useStored, useStores } from '@/contexts/stores';
 import { useDictionary } from '@/hooks/use-dictionary';
 import { useLanguage } from '@/hooks/use-language';
 import { useWrite } from '@/hooks/use-write';
+import { countText } from '@/i18n/format';
 import { INTERPRETATION_BODY_RULE } from '@/records/interpretation';
 import { LIMITS } from '@/records/limits';
 import { problemsOf } from '@/records/rules';
@@ -21,7 +22,9 @@ const FIELD_LINES = 8;
 export function InterpretationScreen(): ReactNode {
     const { id, target } = useLocalSearchParams<{ id?: string; target?: string }>();
     const lang = useLanguage();
-    const stored = useStored(({ interpretations }) => interpretations.get(id ?? ''));
+    const stored = useStored(({ interpretations }) => interpretations.all()).find((text) =>
+        id ? text.id === id : text.targetKey === target && text.lang === lang,
+    );
     const headword = targetOf(String(target));
     const targetType = headword && TARGET_TYPE_OF[headword.type];
     const draft = stored ?? (targetType && { targetType, targetKey: headword.key, lang, body: '' });
@@ -42,8 +45,11 @@ function InterpretationForm({ draft }: { draft: Draft<'interpretations'> }): Rea
     const headword = targetOf(draft.targetKey);
     const entry = headword && dictionary?.entry(headword);
     const problem = problemsOf(INTERPRETATION_BODY_RULE, body)[0]?.code;
-    const { max } = LIMITS.interpretation;
-    const tooLong = problem === 'tooLong' ? t('dictionary.own.tooLong', { number: [...body].length, max }) : undefined;
+    const max = countText(t, LIMITS.interpretation.max);
+    const tooLong =
+        problem === 'tooLong'
+            ? t('dictionary.own.tooLong', { number: countText(t, [...body].length), max })
+            : undefined;
 
     const save = async (): Promise<void> => {
         setTried(true);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Heading, Headline, List, Screen, SearchField } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
 import { useDictionary } from '@/hooks/use-dictionary';
+import { countText } from '@/i18n/format';
 import { hitId, HitRow } from './HitRow';
 import { readQuery } from './query';
 import { prepareSearch, search, type Hit, type HitGroup, type Shelf } from './search';
@@ -45,7 +46,9 @@ export function SearchScreen(): ReactNode {
     };
     const draw = (row: Row): ReactNode => {
         if ('heading' in row) {
-            return <Heading>{`${t(`dictionary.shelf.${row.heading.shelf}`)} · ${row.heading.hits.length}`}</Heading>;
+            return (
+                <Heading>{`${t(`dictionary.shelf.${row.heading.shelf}`)} · ${countText(t, row.heading.hits.length)}`}</Heading>
+            );
         }
         if ('hit' in row) {
             const isNamed = query.named && row.id === hitId(query.named);

@@ -40,7 +40,7 @@ export function ShelfIndex({ dictionary, ownCount, onExample }: ShelfIndexProps)
                             icon={SHELF_ICONS[shelf]}
                             label={t(`dictionary.shelf.${shelf}`)}
                             detail={t('dictionary.entries', { count: countOf(shelf) })}
-                            onPress={() => router.push(shelfHref(shelf))}
+                            onPress={() => router.navigate(shelfHref(shelf))}
                         />
                     ))}
                 </Card>

@@ -42,7 +42,7 @@ export function TopicInChart({ topic: { key, name, formulas }, ring, onClose }: 
                 <IconButton
                     icon="book-open"
                     label={t('dictionary.open', { title: name })}
-                    onPress={() => router.push(entryHref({ type: 'topic', key }))}
+                    onPress={() => router.navigate(entryHref({ type: 'topic', key }))}
                 />
             </Inline>
             {occupied.map(({ formula, patterns }) => (

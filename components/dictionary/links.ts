@@ -11,7 +11,7 @@ export function shelfHref(shelf: Shelf): Href {
     return { pathname: '/entries', params: { shelf } };
 }
 
-/** With an `id`, edits that text; without, writes a new one. */
+/** With an `id`, edits that text; without, the entry's text in the language in force, which may be new. */
 export function interpretationHref(text: { id: string } | { target: string }): Href {
     return { pathname: '/interpretation', params: 'id' in text ? { id: text.id } : text };
 }

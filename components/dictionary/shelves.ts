@@ -1,6 +1,6 @@
 /** How each type of entry is pictured. */
 import type { IconName } from '@/components/ui';
-import type { Entry } from '@/content/dictionary';
+import type { HeadwordParts } from '@/content/headwords';
 import type { GlyphName } from '@/theme';
 import type { Shelf } from './search';
 
@@ -19,6 +19,6 @@ export const SHELF_ICONS: Record<Shelf, IconName> = {
     term: 'book-open',
 };
 
-export function glyphsOf({ points, sign }: Entry): GlyphName[] {
+export function glyphsOf({ points, sign }: HeadwordParts): GlyphName[] {
     return sign ? [...points, sign] : points;
 }

@@ -38,7 +38,7 @@ export function LearnScreen(): ReactNode {
                 </Inline>
                 <Button
                     label={t(!next ? 'quiz.new' : done.length > 0 ? 'learn.course.continue' : 'learn.course.begin')}
-                    onPress={() => router.push(next ? lessonHref(next) : '/quiz')}
+                    onPress={() => router.navigate(next ? lessonHref(next) : '/quiz')}
                 />
             </Card>
             <Card label={t('learn.practice')}>
@@ -46,14 +46,14 @@ export function LearnScreen(): ReactNode {
                     icon="target"
                     label={t('quiz.title')}
                     detail={t('learn.quizDetail')}
-                    onPress={() => router.push('/quiz')}
+                    onPress={() => router.navigate('/quiz')}
                 />
                 <LinkRow
                     icon="rotate-ccw"
                     label={t('learn.review.title')}
                     detail={t('learn.review.due', { count: due.length })}
                     onPress={() =>
-                        router.push(
+                        router.navigate(
                             due.length > 0 ? REVIEW_HREF : { pathname: '/progress', params: { view: 'review' } },
                         )
                     }
@@ -66,7 +66,7 @@ export function LearnScreen(): ReactNode {
                             ? t('learn.progress.last', { score: lastResult.score, total: lastResult.total })
                             : t('learn.progress.detail')
                     }
-                    onPress={() => router.push('/progress')}
+                    onPress={() => router.navigate('/progress')}
                 />
             </Card>
             <Card label={t('learn.course.title')}>
@@ -76,7 +76,7 @@ export function LearnScreen(): ReactNode {
                         number={place + 1}
                         text={texts[key]}
                         done={done.includes(key)}
-                        onPress={() => router.push(lessonHref(key))}
+                        onPress={() => router.navigate(lessonHref(key))}
                     />
                 ))}
             </Card>

@@ -27,7 +27,7 @@ export function ProgressScreen(): ReactNode {
         >
             {empty ? (
                 <EmptyState title={t('learn.progress.empty.title')} text={t('learn.progress.empty.text')}>
-                    <Button label={t('quiz.new')} onPress={() => router.push('/quiz')} />
+                    <Button label={t('quiz.new')} onPress={() => router.navigate('/quiz')} />
                 </EmptyState>
             ) : (
                 <view.Component

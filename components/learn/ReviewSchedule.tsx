@@ -24,7 +24,7 @@ export function ReviewSchedule({ tabs }: { tabs: ReactNode }): ReactNode {
                     {tabs}
                     {revisions.length > 0 && <Notice text={t('learn.review.due', { count: due.length })} />}
                     {due.length > 0 && (
-                        <Button label={t('learn.review.start')} onPress={() => router.push(REVIEW_HREF)} />
+                        <Button label={t('learn.review.start')} onPress={() => router.navigate(REVIEW_HREF)} />
                     )}
                 </>
             }

@@ -4,7 +4,7 @@ import { jdFromUnixMs } from '@/astronomy/calendar';
 import { Card, Column, Inline, List, ProgressBar, Text, TimelineItem } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
 import { useDefaultPlace } from '@/hooks/use-default-place';
-import { momentText } from '@/i18n/format';
+import { countText, momentText } from '@/i18n/format';
 import { clockAt } from '@/records/zones';
 
 /** Every stored score, the latest first. */
@@ -19,8 +19,8 @@ export function ScoreHistory({ tabs }: { tabs: ReactNode }): ReactNode {
     const totals = (
         <Card>
             <Inline top>
-                <Total figure={String(results.length)} label={t('learn.scores.quizzes')} />
-                <Total figure={String(answers)} label={t('learn.scores.answers')} />
+                <Total figure={countText(t, results.length)} label={t('learn.scores.quizzes')} />
+                <Total figure={countText(t, answers)} label={t('learn.scores.answers')} />
                 <Total
                     figure={t('learn.percent', { number: Math.round((100 * rightAnswers) / answers) })}
                     label={t('learn.scores.right')}

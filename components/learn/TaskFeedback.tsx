@@ -59,7 +59,7 @@ export function TaskFeedback({ lessonKey, state: { task, pointer, attempts }, at
                     kind="third"
                     icon="target"
                     label={t('learn.lesson.practise')}
-                    onPress={() => router.push({ pathname: '/quiz', params: { lesson: lessonKey } })}
+                    onPress={() => router.navigate({ pathname: '/quiz', params: { lesson: lessonKey } })}
                 />
             )}
         </>

@@ -1,9 +1,9 @@
 /** The seven modes that ask about entries of the dictionary. A subject is the entry's key. */
+import { glyphsOf } from '@/components/dictionary/shelves';
 import { HOUSES, partsOf } from '@/content/headwords';
 import { SIGNS } from '@/hamburg/degrees';
 import { FACTORS, POINTS, type PointKey } from '@/hamburg/points';
 import type { QuizLevel } from '@/records/learning';
-import type { GlyphName } from '@/theme';
 import {
     meaningKinship,
     midpointKinship,
@@ -22,11 +22,6 @@ const SIGNS_AND_HOUSES = [...SIGNS, ...HOUSES.map(String)];
 const SPARE_POINTS = 5;
 
 const pointsIn = (key: string): PointKey[] => partsOf(key).points;
-
-function glyphsOf(key: string): GlyphName[] {
-    const { points, sign } = partsOf(key);
-    return sign ? [...points, sign] : points;
-}
 
 function pictureKeys(points: readonly PointKey[]): string[] {
     return pairsOf(points).flatMap(([a, b]) => points.filter((c) => c !== a && c !== b).map((c) => `${a}+${b}-${c}`));
@@ -59,8 +54,8 @@ function keywordText(key: string, { entryOf }: Wording, gap = ' '): string {
 type Shown = 'name' | 'meaning' | 'glyph';
 
 function cueOf(key: string, shown: Shown, level: QuizLevel, wording: Wording): Cue {
-    if (shown === 'glyph') return { glyphs: glyphsOf(key) };
-    if (shown === 'name') return { glyphs: glyphsOf(key), title: wording.entryOf(key).title };
+    if (shown === 'glyph') return { glyphs: glyphsOf(partsOf(key)) };
+    if (shown === 'name') return { glyphs: glyphsOf(partsOf(key)), title: wording.entryOf(key).title };
     return level === 'beginner' ? { title: keywordText(key, wording, '\n') } : { text: wording.entryOf(key).body };
 }
 
@@ -68,7 +63,7 @@ function answerOf(key: string, shown: Shown, level: QuizLevel, wording: Wording)
     if (shown === 'glyph') return { key, text: wording.entryOf(key).title };
     const [name, meaning] = [wording.entryOf(key).title, keywordText(key, wording)];
     const correction = wording.t('quiz.correction', { name, meaning });
-    if (shown === 'meaning') return { key, text: name, glyphs: glyphsOf(key), correction };
+    if (shown === 'meaning') return { key, text: name, glyphs: glyphsOf(partsOf(key)), correction };
     return { key, text: level === 'beginner' ? meaning : wording.entryOf(key).body, correction };
 }
 
@@ -117,7 +112,7 @@ function meaningMode(
                 wrong,
                 reason: reasonOf(subject, shown, scope.level, wording),
                 title: wording.entryOf(subject).title,
-                glyphs: glyphsOf(subject),
+                glyphs: glyphsOf(partsOf(subject)),
             };
         },
     };

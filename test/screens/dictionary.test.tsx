@@ -53,6 +53,21 @@ test('a text in the other language is shown, says so, and leaves room for a seco
     expect(screen.getByLabelText('Write your own')).toBeOnTheScreen();
 });
 
+test('a double tap on a row opens its entry once', async () => {
+    await openApp('/entries?shelf=sign');
+    const row = await screen.findByLabelText(/^Aries,/);
+    for (let tap = 0; tap < 2; tap++) await act(async () => fireEvent.press(row));
+    await press('Back');
+    expect(await screen.findByLabelText(/^Taurus,/)).toBeOnTheScreen();
+});
+
+test('a link to an entry that already has an own text edits that text', async () => {
+    await openApp('/interpretation?target=sun', ({ interpretations }) =>
+        interpretations.save({ targetType: 'point', targetKey: 'sun', lang: 'en', body: 'The hearth.' }),
+    );
+    expect(await screen.findByLabelText('Your text')).toHaveDisplayValue('The hearth.');
+});
+
 test('a topic is applied to a chart', async () => {
     await openApp('/entry?type=topic&entry=marriage');
     await press(/^Apply to a chart/);
