@@ -4,9 +4,7 @@ import FULL_BACKUP from '@/test/fixtures/format-1.json';
 import { button, expect, shown } from './fixtures';
 
 export { FULL_BACKUP };
-
-/** Alpha, Bêta (time unknown), Pair (an overlay), Return, Typed or Opening (an event). */
-export const chartIdOf = (name) => FULL_BACKUP.records.charts.find((chart) => chart.name === name).id;
+export { chartIdOf } from './addresses';
 
 /** Presses a button that opens the file picker, and answers with this text or these bytes. */
 export async function upload(page, label, content) {

@@ -1,7 +1,5 @@
-/** Every route of the app, by its file in app/, with an address that works after `fillDatabase`. */
-import { chartIdOf } from './files';
-import { expect } from './fixtures';
-import { momentAddress } from './sample-charts';
+/** Every route of the app, by its file in app/, with an address that works after `fillDatabase`. Jest reads it too. */
+import { chartIdOf, momentAddress } from './addresses';
 
 const id = chartIdOf('Alpha');
 
@@ -37,20 +35,22 @@ export const ROUTES = {
     'share/[id]': `/share/${id}`,
 };
 
-/** Loads every route, and opens each sub-tab of those that have a dial. `visit` gets the file and the address. */
-export async function walkRoutes(page, visit) {
-    for (const [file, address] of Object.entries(ROUTES)) {
-        await page.goto(address);
-        await expect(page.getByRole('heading').first()).toBeVisible();
+export const hasSubTabs = (file) => /(\[panel\]|today)$/.test(file);
+
+/** Loads each route, and opens each sub-tab of those that have a dial. `visit` gets the file, and a sub-tab's rank. */
+export async function walkRoutes(page, visit, files = Object.keys(ROUTES)) {
+    for (const file of files) {
+        await page.goto(ROUTES[file]);
+        await page.getByRole('heading').first().waitFor();
         await page.waitForLoadState('networkidle');
-        await visit(file, address);
-        if (!file.endsWith('[panel]')) continue;
+        await visit(file);
+        if (!hasSubTabs(file)) continue;
         const subTabs = page.getByRole('tablist', { name: /^(Readings|Lectures)$/ }).getByRole('tab');
-        await expect(subTabs.first()).toBeAttached();
-        for (const subTab of (await subTabs.all()).slice(1)) {
+        await subTabs.first().waitFor();
+        for (const [place, subTab] of [...(await subTabs.all()).entries()].slice(1)) {
             await subTab.click();
-            await expect(subTab).toHaveAttribute('aria-selected', 'true');
-            await visit(file, new URL(page.url()).pathname);
+            await subTab.and(page.getByRole('tab', { selected: true })).waitFor();
+            await visit(file, place);
         }
     }
 }

@@ -1,18 +1,7 @@
-import { momentChart } from '@/records/moment-chart';
-import { jdUtFromClock } from '@/astronomy/calendar';
 import { TRANSLATORS } from '@/i18n';
 import { button, control, expect, field } from './fixtures';
 
-/** The address of an unsaved chart; by default 1990-06-15 14:30, UTC+2, at 48.85 N 2.35 E. */
-export function momentAddress(panel = 'positions', utc = '1990-06-15T12:30:00') {
-    const chart = momentChart('Sample', jdUtFromClock(utc), {
-        name: 'Paris, France',
-        lat: 48.85,
-        lon: 2.35,
-        utcOffsetMinutes: 120,
-    });
-    return `/chart/${chart.id}/${panel}?moment=${encodeURIComponent(JSON.stringify(chart))}`;
-}
+export { momentAddress } from './addresses';
 
 /** Types a town's name in the place search that is showing, and picks the first match. */
 export async function pickTown(page, town, lang = 'en') {
