@@ -65,7 +65,7 @@ export function QuizSummary({ replies, onRetry, onNewQuiz, onSaveAgain }: QuizSu
                         glyphs={reply.question.glyphs}
                         icon={reply.question.glyphs.length === 0 ? 'home' : undefined}
                         title={reply.question.title}
-                        detail={t('quiz.summary.why')}
+                        detail={reply === unfolded ? undefined : t('quiz.summary.why')}
                         unfolded={reply === unfolded}
                         onPress={() => setUnfolded(reply === unfolded ? undefined : reply)}
                     >
