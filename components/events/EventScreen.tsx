@@ -10,6 +10,7 @@ import { Button, Dialog, Field, IconButton, Screen, Text } from '@/components/ui
 import { useServices } from '@/contexts/services';
 import { useStored, useStores } from '@/contexts/stores';
 import { useWrite } from '@/hooks/use-write';
+import { countText } from '@/i18n/format';
 import type { Chart, LifeEvent } from '@/records/chart';
 import { LIMITS, type Bounds } from '@/records/limits';
 import { placeOfChart } from '@/records/moment-chart';
@@ -43,7 +44,9 @@ function EventForm({ chart, stored }: { chart: Chart; stored?: LifeEvent }): Rea
         const [problem] = problemsOf(text(limits), typed.trim());
         return (
             problem &&
-            (problem.code === 'tooLong' ? t('events.tooLong', { max: limits.max }) : t('events.titleMissing'))
+            (problem.code === 'tooLong'
+                ? t('events.tooLong', { max: countText(t, limits.max) })
+                : t('events.titleMissing'))
         );
     };
     const titleError = errorOf(title, LIMITS.eventTitle);

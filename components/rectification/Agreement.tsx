@@ -12,9 +12,10 @@ import { clocksOfChart } from '@/records/moment-chart';
 import { clockAt } from '@/records/zones';
 import { ScoreGraph } from './ScoreGraph';
 import { durationText } from './shift-text';
+import { isInWindow, windowAround } from './shift-window';
 
 const REACHES_SECONDS = [900, 3600, WIDEST_SHIFT_SECONDS];
-const CANDIDATES = 4;
+const CANDIDATES = 6;
 /** With fewer events, chance alone gives some times in the widest window most of the full score. */
 const ENOUGH_EVENTS = 8;
 
@@ -29,12 +30,14 @@ export function Agreement({ chart, events, shiftSeconds, onShift }: AgreementPro
     const { t } = useTranslation();
     const { trueNode } = useSettings();
     const { items, status, start } = useSlicedTask<Candidate>();
-    const [reachSeconds, setReachSeconds] = useState(3600);
+    const [chosen, setChosen] = useState(windowAround(0, WIDEST_SHIFT_SECONDS));
+    const shown = isInWindow(chosen, shiftSeconds) ? chosen : windowAround(shiftSeconds, chosen.reachSeconds);
+    if (shown !== chosen) setChosen(shown);
     useEffect(
         () => start(scoreBirthTimes({ ...chart, jdUt: jdUtOf(chart) }, events.map(jdUtOf), { trueNode })),
         [start, chart, events, trueNode],
     );
-    const curve = items.filter((sample) => Math.abs(sample.shiftSeconds) <= reachSeconds);
+    const curve = items.filter((sample) => isInWindow(shown, sample.shiftSeconds));
     const timeAt = (seconds: number): string =>
         clockAt(clocksOfChart(chart), jdUtOf(chart) + seconds / SECONDS_PER_DAY).slice(11);
     const best = (status === 'done' ? bestCandidates(curve, CANDIDATES) : []).map((peak) => ({
@@ -48,14 +51,14 @@ export function Agreement({ chart, events, shiftSeconds, onShift }: AgreementPro
                 <Choice
                     label={t('rectification.window')}
                     options={REACHES_SECONDS.map((value) => ({ value, label: `±${durationText(t, value)}` }))}
-                    value={reachSeconds}
-                    onChange={setReachSeconds}
+                    value={shown.reachSeconds}
+                    onChange={(reachSeconds) => setChosen(windowAround(shiftSeconds, reachSeconds))}
                     bare
                     fill
                 />
                 <ScoreGraph
                     curve={curve}
-                    reachSeconds={reachSeconds}
+                    shown={shown}
                     fullScore={events.length}
                     shiftSeconds={shiftSeconds}
                     timeAt={timeAt}
@@ -70,6 +73,7 @@ export function Agreement({ chart, events, shiftSeconds, onShift }: AgreementPro
                         options={best}
                         value={shiftSeconds}
                         onChange={onShift}
+                        fill
                     />
                 )}
             </Card>

@@ -8,13 +8,14 @@ import { Column, Inline, Text } from '@/components/ui';
 import { usePalette } from '@/contexts/palette';
 import { bestCandidates, type Candidate } from '@/hamburg/rectification';
 import { size, space, tint } from '@/theme';
+import type { ShiftWindow } from './shift-window';
 
 const HEIGHT = size.textArea;
 const TICK_SHARES = [-1, 0, 1];
 
 interface ScoreGraphProps {
     curve: readonly Candidate[];
-    reachSeconds: number;
+    shown: ShiftWindow;
     /** The top of the graph. */
     fullScore: number;
     shiftSeconds: number;
@@ -22,28 +23,21 @@ interface ScoreGraphProps {
     onShift: (seconds: number) => void;
 }
 
-const xOf = (shiftSeconds: number, reachSeconds: number, width: number): number =>
-    (width * (shiftSeconds / reachSeconds + 1)) / 2;
+const xOf = (shiftSeconds: number, { centreSeconds, reachSeconds }: ShiftWindow, width: number): number =>
+    (width * ((shiftSeconds - centreSeconds) / reachSeconds + 1)) / 2;
 
 /** Each column takes its highest sample, so that no narrow peak falls between two. */
-function areaPath(curve: readonly Candidate[], reachSeconds: number, fullScore: number, width: number): string {
+function areaPath(curve: readonly Candidate[], shown: ShiftWindow, fullScore: number, width: number): string {
     const tops = new Map<number, number>();
     for (const { shiftSeconds, score } of curve) {
-        const x = size.boldLine * Math.round(xOf(shiftSeconds, reachSeconds, width) / size.boldLine);
+        const x = size.boldLine * Math.round(xOf(shiftSeconds, shown, width) / size.boldLine);
         tops.set(x, Math.max(score, tops.get(x) ?? 0));
     }
     const line = [...tops].map(([x, score]) => `L${x} ${(HEIGHT * (1 - score / fullScore)).toFixed(1)}`);
     return `M0 ${HEIGHT}${line.join('')}V${HEIGHT}Z`;
 }
 
-export function ScoreGraph({
-    curve,
-    reachSeconds,
-    fullScore,
-    shiftSeconds,
-    timeAt,
-    onShift,
-}: ScoreGraphProps): ReactNode {
+export function ScoreGraph({ curve, shown, fullScore, shiftSeconds, timeAt, onShift }: ScoreGraphProps): ReactNode {
     const { t } = useTranslation();
     const { lavender, gold, edge } = usePalette();
     const [width, setWidth] = useState(0);
@@ -51,14 +45,15 @@ export function ScoreGraph({
         .runOnJS(true)
         .maxDistance(space.md)
         .onEnd(({ x }, tapped) => {
-            const under = curve.filter(
-                (sample) => Math.abs(xOf(sample.shiftSeconds, reachSeconds, width) - x) <= space.md,
-            );
+            const under = curve.filter((sample) => Math.abs(xOf(sample.shiftSeconds, shown, width) - x) <= space.md);
             const [best] = bestCandidates(under, 1);
             if (tapped && best) onShift(best.shiftSeconds);
         });
     return (
         <Column gap="xs">
+            <Text variant="caption" tone="quiet">
+                {t('rectification.fullScore', { number: fullScore })}
+            </Text>
             <GestureDetector gesture={tap} touchAction="pan-y">
                 <View
                     accessible
@@ -69,31 +64,28 @@ export function ScoreGraph({
                 >
                     <Svg width="100%" height={HEIGHT}>
                         <Path
-                            d={`M0 0.5H${width}M${width / 2} 0V${HEIGHT}`}
+                            d={`M0 0.5H${width}M${xOf(0, shown, width)} 0V${HEIGHT}`}
                             stroke={edge}
                             strokeDasharray={[size.line, space.xs]}
                         />
                         <Path
-                            d={areaPath(curve, reachSeconds, fullScore, width)}
+                            d={areaPath(curve, shown, fullScore, width)}
                             fill={tint(lavender)}
                             stroke={lavender}
                             strokeLinejoin="round"
                         />
                         <Path
-                            d={`M${xOf(shiftSeconds, reachSeconds, width)} 0V${HEIGHT}`}
+                            d={`M${xOf(shiftSeconds, shown, width)} 0V${HEIGHT}`}
                             stroke={gold}
                             strokeWidth={size.line}
                         />
                     </Svg>
-                    <Text variant="tiny" tone="quiet" style={styles.top}>
-                        {fullScore}
-                    </Text>
                 </View>
             </GestureDetector>
             <Inline aria-hidden style={styles.ticks}>
                 {TICK_SHARES.map((share) => (
                     <Text key={share} variant="caption" tone="quiet">
-                        {timeAt(share * reachSeconds).slice(0, 5)}
+                        {timeAt(shown.centreSeconds + share * shown.reachSeconds).slice(0, 5)}
                     </Text>
                 ))}
             </Inline>
@@ -102,6 +94,5 @@ export function ScoreGraph({
 }
 
 const styles = StyleSheet.create({
-    top: { position: 'absolute', top: space.xs },
     ticks: { justifyContent: 'space-between' },
 });
