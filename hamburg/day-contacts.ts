@@ -37,7 +37,9 @@ export function dayContacts(
     const sky = TRANSITING.map((key) => ({ key, course: courseOf(key, day, options) }));
     const exact = finish(transitHits(sky, dialTargets(index, 'points'), day)).items;
 
-    const directed = birthJdUt === undefined ? {} : directedPositions(natal, solarArcDeg(birthJdUt, jdUt));
+    const arcDeg = birthJdUt === undefined ? 0 : solarArcDeg(birthJdUt, jdUt);
+    // Until the arc has outgrown the orb, the directed points only repeat the natal chart.
+    const directed = Math.abs(arcDeg) > orbDeg ? directedPositions(natal, arcDeg) : {};
     const near = [
         ...onRing(castPositions(day, options), 'transit', TRANSITING),
         ...onRing(directed, DIRECTED_RING, FACTORS),

@@ -116,3 +116,9 @@ test('a birthday’s contacts hold the solar return once, and the others are wit
         expect(Math.abs(orbDeg)).toBeLessThan(1);
     }
 });
+
+test('a newborn’s directed points, still on their natal places, are no contacts', () => {
+    const day = { ...momentAt('1990-06-20T12:00'), ...spanOf('1990-06-20', '1990-06-21') };
+    const { near } = dayContacts({ natal: NATAL, birthJdUt: BIRTH.jdUt, orbDeg: 1 }, day, {});
+    expect(near.map(({ pattern }) => pattern.points[1].ring)).toEqual(['transit', 'transit', 'transit']);
+});
