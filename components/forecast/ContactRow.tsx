@@ -4,31 +4,34 @@ import { patternTitle } from '@/components/chart/pattern-text';
 import { PatternMeaning } from '@/components/dictionary/PatternMeaning';
 import { termName } from '@/components/form/typed-formula';
 import { Button, ResultRow } from '@/components/ui';
+import { aspectHeadword } from '@/content/headwords';
 import { formatOrb } from '@/hamburg/degrees';
 import type { Hit } from '@/hamburg/hits';
 import { isUncertain } from '@/hamburg/pattern';
 import { NATAL_RING, type DialPoint } from '@/hamburg/points';
+import { useDictionary } from '@/hooks/use-dictionary';
 
 interface ContactRowProps {
     hit: Hit;
     /** A time or an orb. */
     figure?: string;
-    /** Follows the kind of contact. */
-    detail?: string;
     onOpen: () => void;
 }
 
 /** A moving point on a natal target. It unfolds its meaning, and the way to the dial. */
-export function ContactRow({ hit: { pattern, retrograde }, figure, detail, onOpen }: ContactRowProps): ReactNode {
+export function ContactRow({ hit: { pattern, retrograde }, figure, onOpen }: ContactRowProps): ReactNode {
     const { t } = useTranslation();
+    const { dictionary } = useDictionary();
     const [unfolded, setUnfolded] = useState(false);
     const nameOf = (point: DialPoint): string => termName(t, point.ring === NATAL_RING ? { key: point.key } : point);
     const points = 'angleDeg' in pattern ? [...pattern.points].reverse() : pattern.points;
     const details = [
-        'angleDeg' in pattern
-            ? t('forecast.hits.angle', { angle: pattern.angleDeg ? formatOrb(pattern.angleDeg) : '0°' })
-            : t(`reading.kind.${pattern.kind}`),
-        detail,
+        ...('angleDeg' in pattern
+            ? [
+                  dictionary?.entry(aspectHeadword(pattern.angleDeg)).title,
+                  pattern.angleDeg > 0 && t('forecast.hits.apart', { angle: formatOrb(pattern.angleDeg) }),
+              ]
+            : [t(`reading.kind.${pattern.kind}`)]),
         retrograde && t('names.retrograde'),
         isUncertain(pattern) && t('reading.uncertain'),
     ];

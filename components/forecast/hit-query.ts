@@ -30,13 +30,11 @@ import type { ArcFactor } from '@/hamburg/solar-arc';
 import type { Task } from '@/hamburg/task';
 import { isAngle } from '@/hamburg/tracks';
 import { isCastFromMoment, jdUtOf, type Chart } from '@/records/chart';
-import { monthsFrom, type DateRange } from '@/records/date-range';
 
 export const TARGET_KINDS = ['points', 'midpoints', 'formula'] as const;
 
 export interface HitQuery {
     ring: HitRing;
-    ranges: Record<HitRing, DateRange>;
     movers: Record<HitRing, readonly PointKey[]>;
     targetKind: (typeof TARGET_KINDS)[number];
     natalPoints: readonly PointKey[];
@@ -55,11 +53,9 @@ export interface HitSubject {
 }
 
 /** The transiting Moon starts switched off: it alone makes two thirds of a list. */
-export function firstQuery(chart: Chart, moment: Chart): HitQuery {
-    const date = moment.datetimeLocal.slice(0, 10);
+export function firstQuery(chart: Chart): HitQuery {
     return {
         ring: isCastFromMoment(chart) ? 'directed' : 'transit',
-        ranges: { directed: monthsFrom(`${date.slice(0, 4)}-01-01`, 120), transit: monthsFrom(date, 1) },
         movers: { directed: POINTS, transit: POINTS.filter((key) => key !== 'moon') },
         targetKind: 'points',
         natalPoints: PERSONAL_POINTS,

@@ -25,7 +25,7 @@ test('a moment is shown around a chart, and stepped without searching the dates 
     const moment = { ...SAMPLE_CHART, id: 'moment', kind: 'event', datetimeLocal: '2025-06-14T14:30:00' };
     await openApp(`/around?moment=${encodeURIComponent(JSON.stringify(moment))}`);
     await press('Sample');
-    await screen.findByText(/exact contacts on the 90° dial/);
+    await screen.findByText(/^14 Jun 2024 – 13 Jun 2027 · \d+ contacts/);
     const searching = jest.spyOn(hits, 'directedHits');
     await press('Forward one day');
     expect(await screen.findByText('33°23′25″')).toBeOnTheScreen();
