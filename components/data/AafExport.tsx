@@ -5,7 +5,7 @@ import { Button, Choice, Notice } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
 import { isCastFromMoment } from '@/records/chart';
 import { writeAaf } from '@/records/chart-files/write-aaf';
-import { shortList } from './counts';
+import { shortList } from './short-list';
 import { Offer } from './Offer';
 import { useHandOver } from './use-hand-over';
 import { useLocalClock } from './use-local-clock';
@@ -17,7 +17,7 @@ export function AafExport(): ReactNode {
     const { t } = useTranslation();
     const all = useStored(({ charts }) => charts.all());
     const localClock = useLocalClock();
-    const handOver = useHandOver();
+    const { handOver, making } = useHandOver();
     const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
     const [chosenIds, setChosenIds] = useState<string[]>([]);
     const wanted = scope === 'all' ? all : all.filter(({ id }) => chosenIds.includes(id));
@@ -45,13 +45,18 @@ export function AafExport(): ReactNode {
             {scope === 'chosen' && (
                 <ChartsPicker
                     label={t('data.export.scope')}
+                    offered={isCastFromMoment}
                     chosenIds={chosenIds}
                     onChange={setChosenIds}
-                    max={all.length}
                 />
             )}
             {leftOut.length > 0 && <Notice text={t('data.export.leftOut', { names: shortList(t, leftOut) })} />}
-            <Button kind="second" label={t('data.export.send', { count })} onPress={send} disabled={count === 0} />
+            <Button
+                kind="second"
+                label={making ? t('data.file.making') : t('data.export.send', { count })}
+                onPress={send}
+                disabled={making || count === 0}
+            />
         </Offer>
     );
 }

@@ -19,7 +19,7 @@ export function BackupScreen(): ReactNode {
     const userData = { stores: useStores(), settings: useSettingsStore() };
     const { now } = useServices();
     const localClock = useLocalClock();
-    const handOver = useHandOver();
+    const { handOver, making } = useHandOver();
     const [plan, setPlan] = useState<RestorePlan>();
     const [opening, setOpening] = useState(false);
     const [restored, setRestored] = useState(false);
@@ -61,12 +61,16 @@ export function BackupScreen(): ReactNode {
         <Screen title={t('data.backup.title')} help={t('data.backup.help', { returnObjects: true })}>
             {restored && <Notice kind="success" text={t('data.restore.done')} />}
             <Offer icon="archive" title={t('data.backup.heading')} text={t('data.backup.text')}>
-                <Button label={t('data.backup.make')} onPress={backUp} />
+                <Button
+                    label={t(making ? 'data.file.making' : 'data.backup.make')}
+                    onPress={backUp}
+                    disabled={making}
+                />
             </Offer>
             <Offer icon="rotate-ccw" title={t('data.restore.title')} text={t('data.restore.text')}>
                 {!!problem && <Notice kind="error" text={problem} />}
                 <Button kind="second" label={t('data.restore.choose')} onPress={open} disabled={opening} />
-                {opening && <Loading />}
+                {opening && <Loading text={t('data.restore.reading')} />}
             </Offer>
             <AafExport />
         </Screen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice, List, Notice, SwitchRow } from '@/components/ui';
 import { countText } from '@/i18n/format';
 import { isDoubt, type ChartEntry } from '@/records/chart-files/entry';
-import { shortList } from './counts';
+import { shortList } from './short-list';
 import { problemsText } from './entry-text';
 import { EntryRow } from './EntryRow';
 import {

@@ -5,7 +5,7 @@ import { Button, Card, Column, EmptyState, IconButton, ResultRow, Screen, Switch
 import { countText, momentText } from '@/i18n/format';
 import type { RestorePlan } from '@/records/restore-plan';
 import { applyRestore, type UserData } from '@/services/storage/backups';
-import { shortList } from './counts';
+import { shortList } from './short-list';
 import { OUTCOMES, restoreRows, type RestoreRow } from './restore-rows';
 import { Tally } from './Tally';
 import { Underway } from './Underway';

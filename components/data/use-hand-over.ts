@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/contexts/toast';
 import type { OutgoingFile } from '@/records/file-name';
@@ -6,17 +6,31 @@ import { FileError } from '@/records/file-text';
 import { handOver } from '@/services/files';
 import { limitsText } from './file-problem';
 
-/** Makes a file and hands it to the user, one at a time, or says why it could not. */
-export function useHandOver(): (make: () => OutgoingFile | Promise<OutgoingFile>) => Promise<void> {
+interface HandOver {
+    /** Makes a file and hands it to the user, one at a time, or says why it could not. */
+    handOver: (make: () => OutgoingFile | Promise<OutgoingFile>) => Promise<void>;
+    /** Drawn before the work starts, since the largest files hold the screen for a second. */
+    making: boolean;
+}
+
+const drawn = (): Promise<void> => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+export function useHandOver(): HandOver {
     const { t } = useTranslation();
     const toast = useToast();
     const busy = useRef(false);
+    const [making, setMaking] = useState(false);
     const report = (error: unknown): void =>
         toast(error instanceof FileError ? t('data.file.overfull', limitsText(t)) : t('data.file.notMade'), 'error');
-    return async (make) => {
-        if (busy.current) return;
-        busy.current = true;
-        await Promise.resolve().then(make).then(handOver).catch(report);
-        busy.current = false;
+    return {
+        making,
+        handOver: async (make) => {
+            if (busy.current) return;
+            busy.current = true;
+            setMaking(true);
+            await drawn().then(make).then(handOver).catch(report);
+            setMaking(false);
+            busy.current = false;
+        },
     };
 }

@@ -13,7 +13,7 @@ import type { SharedChart } from './shared-chart';
 export function ReadingOffer({ shared }: { shared: SharedChart }): ReactNode {
     const { t } = useTranslation();
     const { id, name } = shared.chart;
-    const handOver = useHandOver();
+    const { handOver } = useHandOver();
     const interpretations = useStored((stores) => stores.interpretations.all());
     const notes = useStored((stores) => stores.notes.ofChart(id)).filter(({ body }) => body.trim());
     const [withNotes, setWithNotes] = useState(false);

@@ -29,7 +29,7 @@ export function ShareScreen(): ReactNode {
 
 function ShareChart({ chart, askedIds }: { chart: Chart; askedIds?: string[] }): ReactNode {
     const { t } = useTranslation();
-    const handOver = useHandOver();
+    const { handOver } = useHandOver();
     const [memberIds, setMemberIds] = useState(askedIds);
     const { view } = useChartView(chart.id);
     const cast = useHoroscope(chart, view);

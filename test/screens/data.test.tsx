@@ -11,7 +11,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function press(name) {
     const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
+    await act(async () => void fireEvent.press(button));
 }
 
 let sent;
@@ -30,6 +30,7 @@ function offerFile(text) {
 test('a backup is handed to the share sheet, and another is restored', async () => {
     const { reopen } = await openApp('/backup');
     await press('Make a backup');
+    expect(screen.getByRole('button', { name: 'Preparing the file…' })).toBeDisabled();
     await waitFor(() => expect(JSON.parse(sent.text).records.charts).toMatchObject([{ name: 'Sample' }]));
 
     offerFile(JSON.stringify(FULL_BACKUP));
