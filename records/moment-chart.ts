@@ -7,9 +7,10 @@ import { offsetAt } from './zones';
 
 const UNSAVED = { id: 'moment', createdAt: new Date(0).toISOString(), updatedAt: new Date(0).toISOString() };
 
-/** A name that the app made up, cut to what a chart can hold. */
-export function fittedName(name: string): string {
-    return [...name].slice(0, LIMITS.name.max).join('');
+/** A name that the app made up, cut to what a chart can hold, or shorter. */
+export function fittedName(name: string, maxCharacters: number = LIMITS.name.max): string {
+    const characters = [...name];
+    return characters.length > maxCharacters ? `${characters.slice(0, maxCharacters - 1).join('')}…` : name;
 }
 
 /** The unsaved chart of an instant, on the clock of a place. */

@@ -61,10 +61,10 @@ interface ChartsPickerProps extends Offer {
     /** In the order in which they were chosen. */
     chosenIds: readonly string[];
     onChange: (ids: string[]) => void;
-    max: number;
+    max?: number;
 }
 
-/** Several charts, up to a maximum. Those chosen stay in view whatever the filter. */
+/** Several charts. Those chosen stay in view whatever the filter. */
 export function ChartsPicker({ label, offered, chosenIds, onChange, max }: ChartsPickerProps): ReactNode {
     const { t } = useTranslation();
     const all = useStored(({ charts }) => charts.all());
@@ -78,10 +78,10 @@ export function ChartsPicker({ label, offered, chosenIds, onChange, max }: Chart
                 offered={offered}
                 role="checkbox"
                 chosenIds={chosenIds}
-                full={chosenIds.length >= max}
+                full={chosenIds.length === max}
                 onPress={toggle}
             />
-            <ChipRow label={t('charts.picker.chosen', { number: chosen.length, max })}>
+            <ChipRow label={t(max ? 'charts.picker.chosenOf' : 'charts.picker.chosen', { number: chosen.length, max })}>
                 {chosen.map(({ id, name }) => (
                     <Chip key={id} role="button" chosen label={`${name} ×`} onPress={() => toggle(id)} />
                 ))}

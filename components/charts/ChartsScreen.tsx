@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Choice, Column, EmptyState, Headline, Inline, List, Screen } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
+import { countText } from '@/i18n/format';
 import type { Chart } from '@/records/chart';
 import { size, space } from '@/theme';
 import { CHART_ORDERS, filterCharts, sortCharts, type ChartOrder } from './chart-list';
@@ -73,7 +74,10 @@ function ChartCards({ charts }: { charts: readonly Chart[] }): ReactNode {
                             title={t('shell.tabs.index')}
                             lead={
                                 listed.length < charts.length
-                                    ? t('charts.shownOf', { number: listed.length, total: charts.length })
+                                    ? t('charts.shownOf', {
+                                          number: countText(t, listed.length),
+                                          total: countText(t, charts.length),
+                                      })
                                     : t('charts.count', { count: charts.length })
                             }
                         />

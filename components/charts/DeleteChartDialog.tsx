@@ -8,7 +8,7 @@ import { useChangeSettings } from '@/hooks/use-change-settings';
 import { useWrite } from '@/hooks/use-write';
 import { isInvalidGroup, type Chart } from '@/records/chart';
 
-/** Asks before a chart is deleted, and names what goes with it. */
+/** Asks before a chart is deleted, and names what goes with it and what stays. */
 export function DeleteChartDialog({ chart, onClose }: { chart: Chart; onClose: () => void }): ReactNode {
     const { t } = useTranslation();
     const { charts } = useStores();
@@ -16,10 +16,12 @@ export function DeleteChartDialog({ chart, onClose }: { chart: Chart; onClose: (
     const changeSettings = useChangeSettings();
     const write = useWrite();
     const toast = useToast();
-    const { noteCount, eventCount, groups } = charts.deletionImpact(chart.id);
-    const losses = [
+    const { noteCount, eventCount, returnCount, groups } = charts.deletionImpact(chart.id);
+    const effects = [
         t('charts.delete.notes', { count: noteCount }),
         t('charts.delete.events', { count: eventCount }),
+        t('charts.delete.returns', { count: returnCount }),
+        chart.memberIds.length > 0 && t('charts.delete.members'),
         t('charts.delete.final'),
     ];
 
@@ -33,7 +35,7 @@ export function DeleteChartDialog({ chart, onClose }: { chart: Chart; onClose: (
     return (
         <Dialog
             title={t('charts.delete.title', { name: chart.name })}
-            text={losses.join(' ')}
+            text={effects.filter(Boolean).join(' ')}
             confirmLabel={t('charts.delete.confirm')}
             danger
             onConfirm={remove}

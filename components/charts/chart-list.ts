@@ -1,5 +1,5 @@
 /** Sorts and filters the saved charts, blind to case and accents. */
-import type { Chart } from '@/records/chart';
+import { isCastFromMoment, type Chart } from '@/records/chart';
 import { foldText } from '@/records/fold-text';
 
 export const CHART_ORDERS = ['name', 'date', 'recent'] as const;
@@ -11,15 +11,19 @@ const foldedTexts = new WeakMap<Chart, string>();
 function foldedTextOf(chart: Chart): string {
     let text = foldedTexts.get(chart);
     if (text === undefined) {
-        text = foldText(`${chart.name}\n${chart.datetimeLocal.slice(0, 10)}\n${chart.placeName ?? ''}`);
+        const shown = isCastFromMoment(chart) ? [chart.datetimeLocal.slice(0, 10), chart.placeName] : [];
+        text = foldText([chart.name, ...shown].join('\n'));
         foldedTexts.set(chart, text);
     }
     return text;
 }
 
+/** Sorts after every date: groups and custom charts show none. */
+const UNDATED = '~';
+
 const SORT_KEYS: Record<ChartOrder, (chart: Chart) => string> = {
     name: foldedTextOf,
-    date: (chart) => chart.datetimeLocal,
+    date: (chart) => (isCastFromMoment(chart) ? chart.datetimeLocal : UNDATED + foldedTextOf(chart)),
     recent: (chart) => chart.updatedAt,
 };
 

@@ -1,20 +1,20 @@
-import { useNavigation, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HOUSE_SYSTEMS } from '@/astronomy/bodies';
-import { chartHref } from '@/components/chart/chart-links';
 import { useChartView } from '@/components/chart/use-chart-view';
 import { MomentFields } from '@/components/form/MomentFields';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { useDiscardGuard } from '@/components/form/use-discard-guard';
-import { Button, Choice, Field, Screen, Text } from '@/components/ui';
+import { Choice, Field, Screen } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useStores } from '@/contexts/stores';
 import { POINTS } from '@/hamburg/points';
 import { useWrite } from '@/hooks/use-write';
 import type { Chart, ChartKind } from '@/records/chart';
 import { LIMITS } from '@/records/limits';
+import { HouseSystemChoice } from './HouseSystemChoice';
 import { PositionFields } from './PositionFields';
 import { useChartForm } from './use-chart-form';
+import { useShowSaved } from './use-show-saved';
 
 const KINDS: readonly ChartKind[] = ['natal', 'event', 'custom'];
 
@@ -27,8 +27,7 @@ interface ChartFormProps {
 
 export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
     const { t } = useTranslation();
-    const router = useRouter();
-    const navigation = useNavigation();
+    const showSaved = useShowSaved();
     const { newId } = useServices();
     const { charts, chartSettings } = useStores();
     const write = useWrite();
@@ -39,6 +38,7 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
     const [saving, setSaving] = useState(false);
     const { submitted } = form.moment;
     const custom = form.kind === 'custom';
+    const refusal = t(custom && form.positions.blank ? 'editor.positions.blank' : 'form.incomplete');
 
     const showNewPoints = async ({ customPositions = {} }: Chart): Promise<void> => {
         const isNew = (key: string): boolean => key in customPositions && !(key in (stored?.customPositions ?? {}));
@@ -49,9 +49,7 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
     const open = async (saved: Chart): Promise<void> => {
         await showNewPoints(saved);
         guard.release();
-        const cameFromChart = stored && navigation.getState()?.routes.at(-2)?.name.startsWith('chart/');
-        if (cameFromChart) router.back();
-        else router.replace(chartHref(id));
+        showSaved(id);
     };
     const save = async (): Promise<void> => {
         form.moment.check();
@@ -64,14 +62,7 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
             title={t(stored ? 'chart.edit' : 'editor.new')}
             help={t('editor.help', { returnObjects: true })}
             footer={
-                <>
-                    {submitted && !form.value && (
-                        <Text role="alert" variant="small" tone="error" centred>
-                            {t(custom && form.positions.blank ? 'editor.positions.blank' : 'form.incomplete')}
-                        </Text>
-                    )}
-                    <Button label={t('common.save')} onPress={save} disabled={saving} />
-                </>
+                <SaveFooter refusal={submitted && !form.value ? refusal : undefined} saving={saving} onSave={save} />
             }
         >
             {KINDS.includes(form.kind) && (
@@ -102,12 +93,7 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
             ) : (
                 <MomentFields moment={form.moment} />
             )}
-            <Choice
-                label={t('editor.houseSystem')}
-                options={HOUSE_SYSTEMS.map((system) => ({ value: system, label: t(`names.houseSystem.${system}`) }))}
-                value={form.houseSystem}
-                onChange={(houseSystem) => form.change({ houseSystem })}
-            />
+            <HouseSystemChoice value={form.houseSystem} onChange={(houseSystem) => form.change({ houseSystem })} />
             {guard.question}
         </Screen>
     );

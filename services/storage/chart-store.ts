@@ -8,6 +8,8 @@ import { createRecordStore, required, stamped, type Draft, type RecordStore, typ
 export interface DeletionImpact {
     noteCount: number;
     eventCount: number;
+    /** These stay. */
+    returnCount: number;
     /** The groups that would lose a member, as they would then be. */
     groups: Chart[];
 }
@@ -69,6 +71,7 @@ export function createChartStore(context: StoreContext): ChartStore {
         deletionImpact: (id) => ({
             noteCount: tables.notes.ofChart(id).length,
             eventCount: tables.events.ofChart(id).length,
+            returnCount: tables.charts.all().filter(({ parentChartId }) => parentChartId === id).length,
             groups: tables.charts
                 .all()
                 .filter(({ memberIds }) => memberIds.includes(id))

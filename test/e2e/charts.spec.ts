@@ -109,30 +109,30 @@ test('a high latitude falls back to Equal houses, and an edit shows in the open 
 });
 
 test('charts are sorted, filtered, duplicated, marked and deleted', async ({ page }) => {
-    await createChart(page, { name: 'Émilie', town: 'Paris' });
-    await createChart(page, { name: 'Alfred', date: '1998-03-02', time: null, town: 'Hamburg' });
+    await createChart(page, { name: 'Êta', town: 'Paris' });
+    await createChart(page, { name: 'Alpha', date: '1998-03-02', time: null, town: 'Hamburg' });
     await button(page, 'Back').click();
-    await expect.poll(() => listed(page)).toEqual(['Alfred', 'Émilie']);
+    await expect.poll(() => listed(page)).toEqual(['Alpha', 'Êta']);
     await control(page, 'radio', 'By date').click();
-    await expect.poll(() => listed(page)).toEqual(['Émilie', 'Alfred']);
+    await expect.poll(() => listed(page)).toEqual(['Êta', 'Alpha']);
     await expect(page.getByTestId('sun:gemini')).toBeVisible();
-    await choose(page, 'Émilie', 'Mark as favourite');
+    await choose(page, 'Êta', 'Mark as favourite');
     await screenshot(page, 'charts-list');
     await expectAccessible(page);
 
-    await choose(page, 'Émilie', 'Duplicate');
-    await field(page, 'Filter the charts').fill('EMIL');
-    await expect.poll(() => listed(page)).toEqual(['Émilie', 'Émilie (copy)']);
-    await button(page, 'Actions for Émilie').click();
+    await choose(page, 'Êta', 'Duplicate');
+    await field(page, 'Filter the charts').fill('ETA');
+    await expect.poll(() => listed(page)).toEqual(['Êta', 'Êta (copy)']);
+    await button(page, 'Actions for Êta').click();
     await expect(button(page, 'Unmark as favourite')).toBeVisible();
     await screenshot(page, 'charts-menu');
     await button(page, 'Delete').click();
     await screenshot(page, 'charts-delete');
     await button(page, 'Cancel').click();
     await expect(cards(page)).toHaveCount(2);
-    await choose(page, 'Émilie', 'Delete');
+    await choose(page, 'Êta', 'Delete');
     await button(page, 'Delete chart').click();
-    await expect.poll(() => listed(page)).toEqual(['Émilie (copy)']);
+    await expect.poll(() => listed(page)).toEqual(['Êta (copy)']);
 });
 
 test('tooltips turn off, and a chart opens with the defaults', async ({ page }) => {
@@ -174,7 +174,7 @@ test('French and night mode apply at once, and outlive a restart', async ({ page
     await screenshot(page, 'about-fr');
     await expectAccessible(page);
     await page.goto('/editor');
-    await fillChart(page, { name: 'Marie-Éléonore de La Tour du Pin', town: 'St Etienne', lang: 'fr' });
+    await fillChart(page, { name: 'Exemple au nom très long et accentué', town: 'St Etienne', lang: 'fr' });
     await screenshot(page, 'editor-fr');
     await button(page, 'Enregistrer').click();
     await expect(shown(page, '24°08′58″ Gémeaux')).toBeVisible();

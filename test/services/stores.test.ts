@@ -122,6 +122,7 @@ describe('charts', () => {
         expect(stores.charts.deletionImpact(alpha.id)).toEqual({
             noteCount: 2,
             eventCount: 1,
+            returnCount: 1,
             groups: [{ ...group, memberIds: [beta.id] }],
         });
 
