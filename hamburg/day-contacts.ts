@@ -10,6 +10,7 @@ import { DIRECTED_RING, directedPositions, solarArcDeg } from './solar-arc';
 import { finish } from './task';
 import { isAngle, type CastOptions } from './tracks';
 
+export const DAY_DIAL = 90;
 const TRANSITING = FACTORS.filter((key) => !isAngle(key) && key !== 'vernalPoint');
 const MOST_NEAR = 3;
 
@@ -33,7 +34,7 @@ export function dayContacts(
     options: CastOptions,
 ): DayContacts {
     const { jdUt } = day;
-    const index = indexDial(onRing(natal, NATAL_RING, PERSONAL_POINTS), { dial: 90, orbDeg });
+    const index = indexDial(onRing(natal, NATAL_RING, PERSONAL_POINTS), { dial: DAY_DIAL, orbDeg });
     const sky = TRANSITING.map((key) => ({ key, course: courseOf(key, day, options) }));
     const exact = finish(transitHits(sky, dialTargets(index, 'points'), day)).items;
 

@@ -18,7 +18,12 @@ export function EventsPanel(): ReactNode {
     const { chart } = useWorkspace();
     const events = useEvents(chart.id);
     const add = (
-        <Button kind="second" icon="plus" label={t('events.add')} onPress={() => router.push(eventHref(chart.id))} />
+        <Button
+            kind="second"
+            icon="plus"
+            label={t('events.add')}
+            onPress={() => router.navigate(eventHref(chart.id))}
+        />
     );
     return events.length === 0 ? (
         <EmptyState icon="calendar" title={t('events.none.title')} text={t('events.none.text')}>
@@ -52,13 +57,13 @@ function EventItem({ chart, event }: { chart: Chart; event: LifeEvent }): ReactN
                             kind="third"
                             icon="crosshair"
                             label={t('events.onDial')}
-                            onPress={() => router.push(eventOnDialHref(chart, event))}
+                            onPress={() => router.navigate(eventOnDialHref(chart, event))}
                         />
                     )}
                     <IconButton
                         icon="edit-2"
                         label={t('events.edit')}
-                        onPress={() => router.push(eventHref(chart.id, event.id))}
+                        onPress={() => router.navigate(eventHref(chart.id, event.id))}
                     />
                 </Inline>
             </Card>

@@ -2,15 +2,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChartView } from '@/components/chart/use-chart-view';
-import { useHoroscope } from '@/components/chart/use-horoscope';
+import { useSavedChart } from '@/components/chart/use-saved-chart';
 import { ChartPicker } from '@/components/charts/ChartPicker';
 import { Button, Card, Column, Text } from '@/components/ui';
 import { useSettings, useSettingsStore } from '@/contexts/settings';
-import { useStored } from '@/contexts/stores';
 import { dayContacts } from '@/hamburg/day-contacts';
 import { formatSignedOrb } from '@/hamburg/degrees';
 import type { Hit } from '@/hamburg/hits';
+import type { Positions } from '@/hamburg/points';
 import { useWrite } from '@/hooks/use-write';
 import { isCastFromMoment, hasOwnPoints, jdUtOf, type Chart } from '@/records/chart';
 import { rangeJdUt } from '@/records/date-range';
@@ -29,47 +28,49 @@ export function FavouriteContacts(day: DayProps): ReactNode {
     const { t } = useTranslation();
     const settings = useSettingsStore();
     const write = useWrite();
-    const { favouriteChartId = '' } = useSettings();
-    const chart = useStored(({ charts }) => charts.get(favouriteChartId));
-    const usable = chart && hasOwnPoints(chart);
+    const { chart, positions, orbDeg } = useSavedChart(useSettings().favouriteChartId);
     return (
         <Column gap="sm">
             <Card label={t('forecast.favourite.title')}>
                 <ChartPicker
                     label={t('forecast.favourite.chart')}
                     offered={hasOwnPoints}
-                    chosenId={usable ? chart.id : undefined}
+                    chosenId={chart?.id}
                     onChange={(id) => write(settings.update({ favouriteChartId: id }))}
-                    optional={usable}
+                    optional={!!chart}
                 />
-                {!usable && (
+                {!chart && (
                     <Text variant="small" tone="reading">
                         {t('forecast.favourite.offer')}
                     </Text>
                 )}
             </Card>
-            {usable && <Contacts key={chart.id} chart={chart} {...day} />}
+            {chart && <Contacts key={chart.id} chart={chart} natal={positions} orbDeg={orbDeg} {...day} />}
         </Column>
     );
 }
 
-function Contacts({ chart, jdUt, place }: DayProps & { chart: Chart }): ReactNode {
+interface ContactsProps extends DayProps {
+    chart: Chart;
+    natal: Positions;
+    orbDeg: number;
+}
+
+function Contacts({ chart, natal, orbDeg, jdUt, place }: ContactsProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
     const { trueNode } = useSettings();
-    const { view } = useChartView(chart.id);
-    const natal = useHoroscope(chart, view).positions;
     const date = clockAt(place, jdUt).slice(0, 10);
     const [fromJdUt, toJdUt] = rangeJdUt({ from: date, to: date }, place);
     const birthJdUt = isCastFromMoment(chart) ? jdUtOf(chart) : undefined;
     const { exact, near } = dayContacts(
-        { natal, birthJdUt, orbDeg: view.orbDeg },
+        { natal, birthJdUt, orbDeg },
         { ...place, jdUt, fromJdUt, toJdUt },
         { trueNode },
     );
 
     const openAt = (atJdUt: number, axisDeg?: number): void =>
-        router.push(forecastHref(chart.id, momentChart(t('forecast.title'), atJdUt, place), axisDeg));
+        router.navigate(forecastHref(chart.id, momentChart(t('forecast.title'), atJdUt, place), axisDeg));
     const row = (hit: Hit, figure: string): ReactNode => (
         <ContactRow
             key={`${hit.pattern.id} ${exact.indexOf(hit)}`}

@@ -11,6 +11,7 @@ import { READING_PANELS } from '@/components/reading/panels';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { IconButton, Screen } from '@/components/ui';
 import { useStored } from '@/contexts/stores';
+import { DAY_DIAL } from '@/hamburg/day-contacts';
 import { hasOwnPoints, type Chart } from '@/records/chart';
 import { ArcButton } from './ArcButton';
 import { DateStepper } from './DateStepper';
@@ -39,15 +40,17 @@ function Workbench({ chart, opening, panelKey }: { chart: Chart; opening?: Chart
     const horoscope = useHoroscope(chart, control.view);
     const forecast = useForecastState(chart, opening);
     const rings = useForecastRings(chart, horoscope.positions, control.view, forecast);
-    const { pointer } = control;
+    const { pointer, changeView } = control;
+    const onDayDial = control.view.dial === DAY_DIAL;
     const axisDeg = Number(useLocalSearchParams<{ axis?: string }>().axis);
     // Once, and after the stored pointer has been restored.
     useFocusEffect(
         useCallback(() => {
             if (!Number.isFinite(axisDeg)) return;
             pointer.turnTo(axisDeg);
+            if (!onDayDial) changeView({ dial: DAY_DIAL });
             router.setParams({ axis: undefined });
-        }, [pointer, router, axisDeg]),
+        }, [pointer, changeView, onDayDial, router, axisDeg]),
     );
     const [choosing, setChoosing] = useState(false);
     return (

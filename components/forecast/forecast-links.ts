@@ -2,7 +2,7 @@
 import type { Href } from 'expo-router';
 import type { Chart } from '@/records/chart';
 
-/** Opens on the present, or on a moment from `momentChart`; the pointer can be turned to an axis. */
+/** Opens on the present, or on a moment from `momentChart`. The axis of a day's contact opens on their dial. */
 export function forecastHref(chartId: string, moment?: Chart, axisDeg?: number): Href {
     return {
         pathname: '/forecast/[id]/[panel]',

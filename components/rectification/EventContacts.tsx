@@ -27,7 +27,7 @@ export function EventContacts({ tried, event }: { tried: Chart; event: LifeEvent
                     <IconButton
                         icon="edit-2"
                         label={t('events.edit')}
-                        onPress={() => router.push(eventHref(event.chartId, event.id))}
+                        onPress={() => router.navigate(eventHref(event.chartId, event.id))}
                     />
                 </Inline>
                 {contacts.map(({ directed, natal, orbDeg }, at) => (

@@ -66,7 +66,7 @@ export function Rectifier({ chart, events }: { chart: Chart; events: LifeEvent[]
                         kind="third"
                         icon="plus"
                         label={t('events.add')}
-                        onPress={() => router.push(eventHref(chart.id))}
+                        onPress={() => router.navigate(eventHref(chart.id))}
                     />
                 }
                 flush

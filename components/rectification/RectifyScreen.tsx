@@ -30,7 +30,7 @@ export function RectifyScreen(): ReactNode {
             <EmptyState title={t(`rectification.${lack}.title`)} text={t(`rectification.${lack}.text`)}>
                 <Button
                     label={t(chart.timeUnknown ? 'chart.edit' : 'events.add')}
-                    onPress={() => router.push(chart.timeUnknown ? editHref(chart) : eventHref(id))}
+                    onPress={() => router.navigate(chart.timeUnknown ? editHref(chart) : eventHref(id))}
                 />
             </EmptyState>
         </Screen>

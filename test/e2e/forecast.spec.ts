@@ -103,7 +103,7 @@ test('hits are listed by date, explained, and opened on the dial', async ({ page
     await field(page, 'To').fill('1992-02-14');
     await button(page, 'Apply').click();
     await starting(page, 'Moving').click();
-    await control(page, 'radio', 'Their midpoints').click();
+    await control(page, 'radio', 'Midpoints').click();
     await screenshot(page, 'forecast-targets');
     await tab(page, 'Moving points').click();
     await control(page.getByRole('dialog'), 'checkbox', 'Moon').click();
@@ -135,7 +135,7 @@ test('trees and formulas mix the rings, and a saved formula has its dates', asyn
 
     await tab(page, 'Dates').click();
     await starting(page, 'Moving').click();
-    await control(page, 'radio', 'A formula').click();
+    await control(page, 'radio', 'Formula').click();
     await closeSheet(page);
     await expect(starting(page, 'Moving')).toContainText('Onto a formulaUnion');
     await expect(panel).toContainText(/Venus \+ Mars − Cupido = [\w ]+ \(directed\)/);
@@ -166,7 +166,9 @@ test('any moment is shown around a natal chart', async ({ page }) => {
 
 test('Today lists the day’s contacts to a favourite chart', async ({ page }) => {
     await createChart(page, { name: 'Alpha' });
-    await page.goto('/today');
+    await tab(page, '360°').click();
+    await button(page, 'Back').click();
+    await tab(page, 'Today').click();
     await starting(page, 'Favourite chart').click();
     await control(page, 'radio', 'Alpha').click();
     const solarReturn = starting(page, 'Sun \\(transit\\) = Sun');
@@ -177,6 +179,7 @@ test('Today lists the day’s contacts to a favourite chart', async ({ page }) =
     await solarReturn.click();
     await button(solarReturn.locator('..'), 'Show on the dial').click();
     await expect(dialDate(page)).toContainText('15 Jun 2025');
+    await expect(tab(page, '90°')).toHaveAttribute('aria-selected', 'true');
     await expect(button(page, 'Sun (transit), 0″')).toBeVisible();
 });
 

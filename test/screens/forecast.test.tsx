@@ -85,3 +85,11 @@ test('a rectified time goes into a copy, with the events', async () => {
         ['1990-06-15T14:31:00', 1],
     ]);
 });
+
+test('a double tap opens one event form', async () => {
+    await openApp('/rectify/sample');
+    const add = await screen.findByLabelText('Add an event');
+    fireEvent.press(add);
+    fireEvent.press(add);
+    expect(await screen.findAllByLabelText('Title', { includeHiddenElements: true })).toHaveLength(1);
+});
