@@ -129,10 +129,9 @@ test('a consultation, from the place of birth to the shared reading', async ({ p
     await test.step('forecast a year', async () => {
         await button(page, 'Tools').tap();
         await button(page, 'Forecast').tap();
-        await button(page, /^Range/).tap();
-        await button(page, 'A year').tap();
-        await expect(button(page, /^Range, 15 Jun 2025 – 1\d Jun 2026/)).toBeVisible();
         await control(page, 'radio', 'Transits').tap();
+        await control(page, 'radio', '1 year').tap();
+        await expect(shown(page, '15 Jun 2025 – 14 Jun 2026')).toBeVisible();
         await rows(/\(transit\)/)
             .first()
             .tap();
