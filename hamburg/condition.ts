@@ -2,7 +2,7 @@
 import type { Coordinates, SmallBody } from '@/astronomy/bodies';
 import { MOTION_BOUNDS } from '@/astronomy/motion-bounds';
 import { courseOf, smallBodyCourse, steadyCourse, type Course } from './courses';
-import type { Dial } from './dials';
+import { midpointDeg, type Dial } from './dials';
 import { isSmallBody, type PointKey } from './points';
 import { solarArcDeg } from './solar-arc';
 import type { CastOptions, Track } from './tracks';
@@ -57,7 +57,7 @@ interface Part {
     weight: number;
 }
 
-export function sumOf(parts: Part[], constantDeg = 0): Course {
+function sumOf(parts: Part[], constantDeg = 0): Course {
     const jumps = parts.flatMap(({ course }) => course.nextJump ?? []);
     return {
         paceDegPerDay: parts.reduce((sum, { course, weight }) => sum + Math.abs(weight) * course.paceDegPerDay, 0),
@@ -81,7 +81,7 @@ export function sumOf(parts: Part[], constantDeg = 0): Course {
 }
 
 /** X − Y, or A+B−C−D. Its pace is zero when every term is held or cancels. */
-export function courseOfCondition({ terms, targetDeg = 0 }: Condition, sky: Sky): Course {
+export function courseOfCondition({ terms, targetDeg = 0 }: Pick<Condition, 'terms' | 'targetDeg'>, sky: Sky): Course {
     let constantDeg = -targetDeg;
     const weights = new Map<Motion, number>();
     terms.forEach(({ key, heldDeg }, place) => {
@@ -101,6 +101,17 @@ export function courseOfCondition({ terms, targetDeg = 0 }: Condition, sky: Sky)
         }
     }
     return sumOf(parts, constantDeg);
+}
+
+/** How far one point is ahead of another. It stands still for two that move as one, such as the nodes. */
+export function courseOfGap(key: PointKey, otherKey: PointKey, sky: Sky): Course {
+    return courseOfCondition({ terms: [{ key }, { key: 'vernalPoint', heldDeg: 0 }, { key: otherKey }] }, sky);
+}
+
+/** Where the pointer shows a condition: on its degree, or on the midpoint A/B. */
+export function axisOfConditionDeg({ terms, targetDeg }: Condition, sky: Sky, jdUt: number): number {
+    const [aDeg, bDeg] = terms.map(({ key, heldDeg }) => heldDeg ?? courseIn(sky, key).lonDegAt(jdUt));
+    return targetDeg ?? midpointDeg(aDeg, bDeg);
 }
 
 /** False when the condition holds always or never, so that there is nothing to search for. */

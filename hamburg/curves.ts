@@ -1,6 +1,6 @@
 /** A graphic ephemeris: where points stand on a dial as time passes, and where their curves cross. */
 import { wrapDeg } from '@/astronomy/angles';
-import { courseIn, sumOf, type Sky } from './condition';
+import { courseIn, courseOfGap, type Sky } from './condition';
 import type { Course } from './courses';
 import type { Dial } from './dials';
 import type { DialPoint, PointKey } from './points';
@@ -91,12 +91,7 @@ function* crossingsOf(
     const crossings: GraphCrossing[] = [];
     for (const [done, { key, partner }] of scans.entries()) {
         const course = courseIn(sky, key);
-        const gap =
-            partner &&
-            sumOf([
-                { course, weight: 1 },
-                { course: courseIn(sky, partner), weight: -1 },
-            ]);
+        const gap = partner && courseOfGap(key, partner, sky);
         const targetsDeg = gap ? [0] : levels.map(({ lonDeg }) => lonDeg);
         for (const { progress, found = [] } of scanCrossings(gap ?? course, targetsDeg, dial, span)) {
             for (const { jdUt, target, retrograde } of found) {

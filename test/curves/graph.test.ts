@@ -39,6 +39,10 @@ test.each([
     expect(pieces.reduce((drawn, [from, to]) => drawn + to[0] - from[0], 0)).toBeCloseTo(1, 5);
 });
 
+test('the two nodes share one curve on the 90° dial, and never cross', () => {
+    expect(plot({ points: ['node', 'southNode'], crossed: 'curves' }).crossings).toEqual([]);
+});
+
 test('a point that is too fast is left out, with the span that would show it', () => {
     const { curves, tooFast } = plot({ points: ['moon', 'pluto'], dial: 1.40625 });
     expect(curves.map(({ key }) => key)).toEqual(['pluto']);

@@ -4,7 +4,7 @@ import { jdUtFromClock } from '@/astronomy/calendar';
 import { trueObliquityDeg } from '@/astronomy/earth-orientation';
 import { SmallBodyOrbit } from '@/astronomy/small-body-orbit';
 import { jdTtFromUt } from '@/astronomy/time';
-import { changesWithTime } from '@/hamburg/condition';
+import { axisOfConditionDeg, changesWithTime } from '@/hamburg/condition';
 import { DIALS } from '@/hamburg/dials';
 import { isSmallBody, POINTS } from '@/hamburg/points';
 import { searchPasses } from '@/hamburg/search';
@@ -165,4 +165,13 @@ test.each([
     const condition = { terms, dial: 90, orbDeg: 1 };
     expect(changesWithTime(condition, sky)).toBe(changes);
     expect([...searchPasses(condition, sky, spanOf('2025-01-01', 1826))].length).toBeLessThan(200);
+});
+
+test('at a hit, the axis of a picture carries both of its midpoints', () => {
+    const terms = [{ key: 'sun', heldDeg: 84 }, ...moving('moon', 'venus', 'mars')];
+    const condition = { terms, dial: 90, orbDeg: 1 };
+    const { closestJdUt } = finish(searchPasses(condition, PARIS, spanOf('2025-07-01', 30))).items[1];
+    const [venusDeg, marsDeg] = ['venus', 'mars'].map((key) => trackOf(key, PARIS.place)(closestJdUt));
+    const axisDeg = axisOfConditionDeg(condition, PARIS, closestJdUt);
+    expect(distanceDeg((venusDeg + marsDeg) / 2 - axisDeg, 45)).toBeLessThan(1e-3);
 });
