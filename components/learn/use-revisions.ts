@@ -1,6 +1,6 @@
-import { useNow } from '@/components/today/use-now';
 import { useStored } from '@/contexts/stores';
 import { useDefaultPlace } from '@/hooks/use-default-place';
+import { useNow } from '@/hooks/use-now';
 import { clockAt } from '@/records/zones';
 import type { Item } from './quiz';
 import { dueItems, revisionsOf, type Revision } from './review';

@@ -13,7 +13,7 @@ const SKY_TOOLS: readonly { icon: IconName; labelKey: ParseKeys; href: Href }[] 
     { icon: 'sunrise', labelKey: 'today.tools.ingresses', href: '/ingresses' },
     { icon: 'calendar', labelKey: 'today.tools.ephemeris', href: '/ephemeris' },
     { icon: 'trending-up', labelKey: 'today.tools.curves', href: '/curves' },
-    { icon: 'crosshair', labelKey: 'today.tools.search', href: '/advanced-search' },
+    { icon: 'search', labelKey: 'advancedSearch.title', href: '/advanced-search' },
 ];
 
 export function SkyTools(): ReactNode {
@@ -25,8 +25,8 @@ export function SkyTools(): ReactNode {
             {SKY_TOOLS.map(({ icon, labelKey, href }) => (
                 <Touch key={labelKey} label={t(labelKey)} onPress={() => router.navigate(href)} style={styles.tool}>
                     <Icon name={icon} tone="lavender" />
-                    <Text variant="tiny" tone="reading">
-                        {t(labelKey)}
+                    <Text variant="tiny" tone="reading" centred>
+                        {t(labelKey).replace(' ', '\n')}
                     </Text>
                 </Touch>
             ))}
@@ -36,5 +36,5 @@ export function SkyTools(): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
     tools: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.row, backgroundColor: palette.card },
-    tool: { flexGrow: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+    tool: { flexGrow: 1, alignItems: 'center', gap: space.xs, paddingTop: space.md, paddingBottom: space.sm },
 }));

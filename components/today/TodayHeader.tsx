@@ -14,22 +14,27 @@ import { placeOfChart } from '@/records/moment-chart';
 import { size } from '@/theme';
 import { SkyTools } from './SkyTools';
 
+export function TodayHeadline({ chart: { datetimeLocal } }: { chart: Chart }): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <Headline
+            title={t('shell.tabs.today')}
+            lead={`${dateText(t, datetimeLocal)} · ${datetimeLocal.slice(11, 16)}`}
+        />
+    );
+}
+
 export function TodayHeader({ chart, positions: { sun, moon } }: { chart: Chart; positions: Positions }): ReactNode {
     const { t } = useTranslation();
     const { defaultPlace } = useSettings();
     const settings = useSettingsStore();
     const write = useWrite();
-    const { datetimeLocal, lat } = chart;
     return (
         <>
             <Inline wrap style={styles.headline}>
-                <Headline
-                    title={t('shell.tabs.today')}
-                    lead={`${dateText(t, datetimeLocal)} · ${datetimeLocal.slice(11, 16)}`}
-                />
-
+                <TodayHeadline chart={chart} />
                 {sun && moon && (
-                    <MoonPhase elongationDeg={(lat < 0 ? -1 : 1) * (moon.lonDeg - sun.lonDeg)} side={size.moon} />
+                    <MoonPhase elongationDeg={(chart.lat < 0 ? -1 : 1) * (moon.lonDeg - sun.lonDeg)} side={size.moon} />
                 )}
             </Inline>
             <PlacePicker
