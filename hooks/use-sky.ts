@@ -11,14 +11,11 @@ import { useSmallBodies, type SmallBodies } from './use-small-bodies';
 import { useToday } from './use-today';
 
 /** The small bodies among `points` are made ready for the span. */
-export function useSky(
-    place: Place,
-    points: readonly PointKey[],
-    span?: Span,
-): { sky: Sky } & Omit<SmallBodies, 'orbits'> {
+export function useSky(place: Place, points: readonly PointKey[], span?: Span): { sky: Sky; smallBodies: SmallBodies } {
     const { trueNode, brummund, defaultPlace } = useSettings();
     const asOfJdUt = jdUtAt(place, `${useToday()}T12:00:00`);
-    const { orbits, missing, pending } = useSmallBodies(points, span?.fromJdUt ?? asOfJdUt, span?.toJdUt);
+    const smallBodies = useSmallBodies(points, span?.fromJdUt ?? asOfJdUt, span?.toJdUt);
+    const { orbits } = smallBodies;
     const sky = useMemo(() => {
         const tracks = Object.entries(orbits).map(([body, orbit]) => [
             body,
@@ -27,5 +24,5 @@ export function useSky(
         const options = { trueNode, brummund, localPlace: defaultPlace, asOfJdUt };
         return { place, options, smallBodies: Object.fromEntries(tracks) };
     }, [place, trueNode, brummund, defaultPlace, asOfJdUt, orbits]);
-    return { sky, missing, pending };
+    return { sky, smallBodies };
 }

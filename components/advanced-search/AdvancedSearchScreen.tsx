@@ -3,7 +3,8 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, ProgressBar, Screen } from '@/components/ui';
+import { useBrowserGuard } from '@/components/form/use-browser-guard';
+import { Button, Column, Inline, Notice, ProgressBar, Screen } from '@/components/ui';
 import { useToast } from '@/contexts/toast';
 import { searchPasses, type Pass, type SearchEnd } from '@/hamburg/search';
 import { useSlicedTask } from '@/hooks/use-sliced-task';
@@ -43,6 +44,7 @@ export function AdvancedSearchScreen(): ReactNode {
     usePreventRemove(!!query, ({ data: { action } }) =>
         navigation.isFocused() ? showForm() : navigation.dispatch(action),
     );
+    useBrowserGuard(!!query, showForm);
 
     if (!query) {
         const footer = (
@@ -66,21 +68,21 @@ export function AdvancedSearchScreen(): ReactNode {
     const resumeJdUt = search.result?.resumeJdUt;
     const footer =
         search.status === 'running' ? (
-            <>
-                <ProgressBar label={t('advancedSearch.progress')} fraction={search.progress} />
-                <Button key="cancel" kind="second" label={t('common.cancel')} onPress={search.cancel} />
-            </>
+            // Cancel stands aside, where a second tap on Search does not fall.
+            <Inline gap="lg">
+                <Column fill>
+                    <ProgressBar label={t('advancedSearch.progress')} fraction={search.progress} />
+                </Column>
+                <Button kind="third" label={t('common.cancel')} onPress={search.cancel} />
+            </Inline>
         ) : (
-            <>
-                {resumeJdUt !== undefined && (
-                    <Button label={t('advancedSearch.goOn')} onPress={() => run(query, resumeJdUt, search.items)} />
-                )}
-                <Button kind="second" icon="sliders" label={t('advancedSearch.change')} onPress={showForm} />
-            </>
+            resumeJdUt !== undefined && (
+                <Button label={t('advancedSearch.goOn')} onPress={() => run(query, resumeJdUt, search.items)} />
+            )
         );
     return (
         <Screen {...frame} footer={footer} scroll={false}>
-            <HitList query={query} search={search} first={firstShown} onPage={setFirstShown} />
+            <HitList query={query} search={search} first={firstShown} onPage={setFirstShown} onChange={showForm} />
         </Screen>
     );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { momentHref } from '@/components/chart/chart-links';
 import { ResultRow, TimelineItem } from '@/components/ui';
+import { axisOfConditionDeg } from '@/hamburg/condition';
 import { formatOrb } from '@/hamburg/degrees';
 import type { Pass } from '@/hamburg/search';
 import { dateText, exactTimeText } from '@/i18n/format';
@@ -14,10 +15,15 @@ import type { SearchQuery } from './search-query';
 export function HitItem({ pass, query }: { pass: Pass; query: SearchQuery }): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
-    const { title, condition, place, span } = query;
+    const { title, condition, sky, place, span } = query;
     const { entryJdUt, exitJdUt, timesExact } = pass;
     const chart = momentChart(title, pass.closestJdUt, place);
+    const points = condition.terms.map(({ key }) => key);
 
+    function open(): void {
+        const pointerDeg = axisOfConditionDeg(condition, sky, pass.closestJdUt);
+        router.navigate(momentHref(chart, { dial: condition.dial, pointerDeg, points }));
+    }
     function when(jdUt: number): string {
         const [date, time] = clockAt(place, jdUt).split('T');
         return chart.datetimeLocal.startsWith(date) ? time : `${dateText(t, date, 'shortMonth')} · ${time.slice(0, 5)}`;
@@ -34,10 +40,10 @@ export function HitItem({ pass, query }: { pass: Pass; query: SearchQuery }): Re
     return (
         <TimelineItem date={dateText(t, chart.datetimeLocal)}>
             <ResultRow
-                glyphs={condition.terms.map(({ key }) => key)}
+                glyphs={points}
                 title={t('advancedSearch.hit.closest', closest)}
                 detail={lines.join('\n')}
-                onPress={() => router.push(momentHref(chart))}
+                onPress={open}
             />
         </TimelineItem>
     );

@@ -48,7 +48,8 @@ export function useSearchForm(initialChartId?: string): TypedSearch {
     const held = terms.filter((term) => term.natal);
     const movingKeys = terms.filter((term) => !term.natal).map(({ key }) => key);
     const span = range.value && startTime.value ? spanOf(range.value, startTime.value, place) : undefined;
-    const { sky, missing, pending } = useSky(place, movingKeys, span);
+    const { sky, smallBodies } = useSky(place, movingKeys, span);
+    const { missing, pending } = smallBodies;
 
     let problem: TypedSearch['problem'];
     if (missing.length > 0) problem = 'no-orbit';

@@ -23,6 +23,7 @@ export function CrossingItem({ crossing, dial, place, alone }: CrossingItemProps
     const { t } = useTranslation();
     const router = useRouter();
     const { key, otherKey, level } = crossing;
+    const points = [key, otherKey];
     const other = pointName(t, otherKey);
     const title = `${pointName(t, key)} = ${level ? t('advancedSearch.natalPoint', { point: other }) : other}`;
     const chart = momentChart(title, crossing.jdUt, place);
@@ -35,11 +36,11 @@ export function CrossingItem({ crossing, dial, place, alone }: CrossingItemProps
     ];
     const row = (
         <ResultRow
-            glyphs={[key, otherKey]}
+            glyphs={points}
             title={title}
             detail={facts.filter(Boolean).join(' · ')}
             figure={alone ? undefined : formatWithin(crossing.dialDeg, dial, 'minute')}
-            onPress={() => router.push(momentHref(chart))}
+            onPress={() => router.navigate(momentHref(chart, { dial, pointerDeg: crossing.dialDeg, points }))}
         />
     );
     return alone ? row : <TimelineItem date={date}>{row}</TimelineItem>;

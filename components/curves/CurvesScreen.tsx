@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '@/astronomy/calendar';
+import { OrbitNotices } from '@/components/chart/OrbitNotices';
 import { Choice, EmptyState, Heading, List, Loading, Notice, ProgressBar, Screen } from '@/components/ui';
 import type { Dial } from '@/hamburg/dials';
 import { CrossingItem } from './CrossingItem';
@@ -11,13 +12,12 @@ import { GraphControls } from './GraphControls';
 import { TooFastNotice } from './TooFastNotice';
 import { useGraph } from './use-graph';
 
-const PROBLEM_KEYS = { 'no-orbit': 'common.orbitUnavailable', failed: 'curves.failed' } as const;
 const CROSSED = ['levels', 'curves'] as const;
 
 export function CurvesScreen(): ReactNode {
     const { t } = useTranslation();
     const control = useGraph(useLocalSearchParams<{ chart?: string }>().chart);
-    const { choices, choose, range, chart, graph, progress, problem } = control;
+    const { choices, choose, range, chart, graph, progress, smallBodies, failed } = control;
     const { place } = choices;
     const crossings = graph?.crossings;
     const shownDial = graph?.query.dial ?? choices.dial;
@@ -31,9 +31,10 @@ export function CurvesScreen(): ReactNode {
     const header = (
         <>
             <GraphControls control={control} />
-            {problem && <Notice kind="error" text={t(PROBLEM_KEYS[problem])} />}
+            <OrbitNotices smallBodies={smallBodies} />
+            {failed && <Notice kind="error" text={t('curves.failed')} />}
             {graph && graph.tooFast.length > 0 && <TooFastNotice graph={graph} onAccept={showDays} />}
-            {graph ? <GraphCard graph={graph} place={place} /> : !problem && <Loading />}
+            {graph ? <GraphCard graph={graph} place={place} /> : !failed && <Loading />}
             {progress !== undefined && <ProgressBar label={t('curves.progress')} fraction={progress} />}
             {!!crossings?.length && <Heading>{t('curves.crossings', { count: crossings.length })}</Heading>}
             {chart && (

@@ -7,6 +7,7 @@ import { NATAL_RING, onRing, PERSONAL_POINTS, type PointKey } from '@/hamburg/po
 import { useDefaultPlace } from '@/hooks/use-default-place';
 import { useSky } from '@/hooks/use-sky';
 import { useSlicedTask } from '@/hooks/use-sliced-task';
+import type { SmallBodies } from '@/hooks/use-small-bodies';
 import { useToday } from '@/hooks/use-today';
 import type { Chart } from '@/records/chart';
 import { monthsFrom, rangeJdUt } from '@/records/date-range';
@@ -31,7 +32,8 @@ export interface GraphControl {
     graph?: Graph;
     /** From 0 to 1 while a graph is on its way. */
     progress?: number;
-    problem?: 'no-orbit' | 'failed';
+    smallBodies: SmallBodies;
+    failed: boolean;
 }
 
 export function useGraph(chartId?: string): GraphControl {
@@ -51,7 +53,8 @@ export function useGraph(chartId?: string): GraphControl {
         const [fromJdUt, toJdUt] = rangeJdUt({ from, to }, place);
         return { fromJdUt, toJdUt };
     }, [from, to, place]);
-    const { sky, missing, pending } = useSky(place, points, span);
+    const { sky, smallBodies } = useSky(place, points, span);
+    const { missing, pending } = smallBodies;
     const { chart, positions } = useSavedChart(choices.chartId, natalPoints);
 
     const task = useSlicedTask<Graph>();
@@ -74,7 +77,8 @@ export function useGraph(chartId?: string): GraphControl {
         range,
         chart,
         graph: task.items.at(-1),
-        progress: pending ? 0 : task.status === 'running' ? task.progress : undefined,
-        problem: task.status === 'failed' ? 'failed' : missing.length > 0 ? 'no-orbit' : undefined,
+        progress: task.status === 'running' ? task.progress : undefined,
+        smallBodies,
+        failed: task.status === 'failed',
     };
 }

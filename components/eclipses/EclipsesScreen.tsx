@@ -3,14 +3,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartPicker } from '@/components/charts/ChartPicker';
-import { DateRangeFields, useDateRange } from '@/components/form/DateRangeFields';
-import { Choice, Column, EmptyState, List, Screen, SwitchRow } from '@/components/ui';
+import { useDateRange } from '@/components/form/DateRangeFields';
+import { FoldedRange } from '@/components/form/FoldedRange';
 import { PlacePicker } from '@/components/places/PlacePicker';
+import { Choice, Column, EmptyState, List, Screen, SwitchRow } from '@/components/ui';
 import { moonEventsBetween, type MoonEvent } from '@/hamburg/moon-events';
 import { useDefaultPlace } from '@/hooks/use-default-place';
 import { useToday } from '@/hooks/use-today';
 import { hasOwnPoints } from '@/records/chart';
 import { monthsFrom, rangeJdUt } from '@/records/date-range';
+import { writePlace } from '@/records/write-place';
 import { MoonEventItem } from './MoonEventItem';
 import { useContacts } from './use-contacts';
 
@@ -36,12 +38,12 @@ export function EclipsesScreen(): ReactNode {
         .filter((event) => passes(event, filter))
         .map((event) => ({ event, contacts: contactsAt?.(event.lonDeg) }))
         .filter(({ contacts }) => !touchingOnly || contacts?.length !== 0);
-    const emptiness = range.value ? 'none' : 'noRange';
     const form = (
         <>
             <Column gap="sm">
-                <DateRangeFields range={range} />
-                <PlacePicker value={place} onChange={setPlace} />
+                <FoldedRange label={t('eclipses.settings', { place: writePlace(place) })} range={range}>
+                    <PlacePicker value={place} onChange={setPlace} />
+                </FoldedRange>
                 <ChartPicker
                     label={t('eclipses.chart')}
                     offered={hasOwnPoints}
@@ -72,11 +74,9 @@ export function EclipsesScreen(): ReactNode {
                 keyExtractor={({ event }) => `${event.jdUt} ${event.eclipse}`}
                 renderItem={({ item }) => <MoonEventItem {...item} place={place} />}
                 ListEmptyComponent={
-                    <EmptyState
-                        icon="moon"
-                        title={t(`eclipses.${emptiness}.title`)}
-                        text={t(`eclipses.${emptiness}.text`, { years: MAX_YEARS })}
-                    />
+                    range.value && (
+                        <EmptyState icon="moon" title={t('eclipses.none.title')} text={t('eclipses.none.text')} />
+                    )
                 }
                 flush
             />

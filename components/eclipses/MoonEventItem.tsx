@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { momentHref } from '@/components/chart/chart-links';
 import { LinkCard, TimelineItem } from '@/components/ui';
+import { useSettings } from '@/contexts/settings';
 import { formatOrb } from '@/hamburg/degrees';
 import type { Contact, MoonEvent } from '@/hamburg/moon-events';
 import { isUncertain } from '@/hamburg/pattern';
@@ -21,6 +22,7 @@ interface MoonEventItemProps {
 export function MoonEventItem({ event, place, contacts = [] }: MoonEventItemProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
+    const { defaultDial } = useSettings();
     const { phase, eclipse, jdUt, lonDeg } = event;
     const title = eclipse
         ? t(`eclipses.eclipse.${phase}`, { kind: t(`eclipses.kind.${eclipse}`) })
@@ -39,7 +41,9 @@ export function MoonEventItem({ event, place, contacts = [] }: MoonEventItemProp
                 title={title}
                 lines={[exactTimeText(chart), longitudeText(t, lonDeg)]}
                 highlights={contacts.map(contactText)}
-                onPress={() => router.push(momentHref(chart))}
+                onPress={() =>
+                    router.navigate(momentHref(chart, { dial: defaultDial, pointerDeg: lonDeg, points: [] }))
+                }
             />
         </TimelineItem>
     );

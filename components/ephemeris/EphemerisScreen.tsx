@@ -1,8 +1,10 @@
 /** A table of positions by day, week or month. Its settings fold away, to leave the screen to the table. */
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BODIES } from '@/astronomy/bodies';
+import { momentHref } from '@/components/chart/chart-links';
 import { OrbitNotices } from '@/components/chart/OrbitNotices';
 import { PointToggles } from '@/components/chart/PointToggles';
 import { FoldedRow } from '@/components/form/FoldedRow';
@@ -13,33 +15,35 @@ import { DIALS } from '@/hamburg/dials';
 import type { PointKey } from '@/hamburg/points';
 import { isAngle } from '@/hamburg/tracks';
 import { useCopy } from '@/hooks/use-copy';
-import { useSmallBodies } from '@/hooks/use-small-bodies';
-import { useToday } from '@/hooks/use-today';
-import { DIAL_NAMES } from '@/i18n/format';
+import { useSky } from '@/hooks/use-sky';
+import { dateText, DIAL_NAMES } from '@/i18n/format';
+import { momentChart } from '@/records/moment-chart';
 import { jdUtAt } from '@/records/zones';
 import { space } from '@/theme';
-import { STEPS, type Columns, type Scale } from './ephemeris-model';
+import { spanOfRows, STEPS, type Columns, type Scale } from './ephemeris-model';
 import { ephemerisText } from './ephemeris-text';
 import { EphemerisTable } from './EphemerisTable';
 import { RowFields, rowsSummary, useRowFields } from './RowFields';
 
 export function EphemerisScreen(): ReactNode {
     const { t } = useTranslation();
-    const { trueNode, brummund, defaultPlace } = useSettings();
+    const router = useRouter();
+    const { defaultDial } = useSettings();
     const copy = useCopy();
-    const today = useToday();
-    const rows = useRowFields(today);
+    const rows = useRowFields();
     const [points, setPoints] = useState<readonly PointKey[]>(BODIES);
     const [scale, setScale] = useState<Scale>('signs');
     const [unfolded, setUnfolded] = useState(false);
     const [choosing, setChoosing] = useState(false);
     const { clocks, place, fitting } = rows;
-    const noon = `${today}T12:00:00`;
-    const smallBodies = useSmallBodies(points, jdUtAt(place, clocks[0] ?? noon), jdUtAt(place, clocks.at(-1) ?? noon));
-    const options = { trueNode, brummund, localPlace: defaultPlace, asOfJdUt: jdUtAt(place, noon) };
-    const columns: Columns = { points, scale, place, options, orbits: smallBodies.orbits };
+    const { sky, smallBodies } = useSky(place, points, spanOfRows(clocks, place));
+    const columns: Columns = { points, scale, place, options: sky.options, orbits: smallBodies.orbits };
     const filled = clocks.length > 0 && points.length > 0;
 
+    function open(clock: string): void {
+        const chart = momentChart(t('today.chartName', { date: dateText(t, clock) }), jdUtAt(place, clock), place);
+        router.navigate(momentHref(chart, { dial: scale === 'signs' ? defaultDial : scale, pointerDeg: 0, points }));
+    }
     const toggle = (): void => setUnfolded(!unfolded || !rows.check());
     const overrun = fitting !== undefined && (
         <Notice kind="error" text={`${t('common.outOfRange')}. ${t('ephemeris.overrun', { number: fitting })}`} />
@@ -96,7 +100,9 @@ export function EphemerisScreen(): ReactNode {
                 <OrbitNotices smallBodies={smallBodies} />
                 {unfolded && <Button label={t('ephemeris.show')} onPress={toggle} />}
             </ScrollView>
-            {!unfolded && filled && <EphemerisTable key={points.join()} clocks={clocks} columns={columns} />}
+            {!unfolded && filled && (
+                <EphemerisTable key={points.join()} clocks={clocks} columns={columns} onOpen={open} />
+            )}
             {!unfolded && points.length === 0 && (
                 <EmptyState icon="eye" title={t('ephemeris.noPoints.title')} text={t('ephemeris.noPoints.text')}>
                     <Button label={t('ephemeris.noPoints.choose')} onPress={() => setChoosing(true)} />

@@ -2,8 +2,7 @@
  * A table that scrolls both ways. Its header stands outside the list of rows, and each date slides by as much as the
  * table has scrolled sideways, so both stay in view. Only the rows and columns near the screen are drawn.
  */
-import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -14,12 +13,9 @@ import Animated, {
     type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { momentHref } from '@/components/chart/chart-links';
 import { Glyph, List, Text, Touch } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { dateText, pointName } from '@/i18n/format';
-import { momentChart } from '@/records/moment-chart';
-import { jdUtAt } from '@/records/zones';
 import { size, space } from '@/theme';
 import { rowCells, type Cell, type Columns } from './ephemeris-model';
 import { cellWriter } from './ephemeris-text';
@@ -27,7 +23,13 @@ import { cellWriter } from './ephemeris-text';
 const FIRST_ROWS = 12;
 const SCREENS_DRAWN = 3;
 
-export function EphemerisTable({ clocks, columns }: { clocks: readonly string[]; columns: Columns }): ReactNode {
+interface TableProps {
+    clocks: readonly string[];
+    columns: Columns;
+    onOpen: (clock: string) => void;
+}
+
+export function EphemerisTable({ clocks, columns, onOpen }: TableProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const { width: screenWidth, fontScale } = useWindowDimensions();
@@ -42,7 +44,10 @@ export function EphemerisTable({ clocks, columns }: { clocks: readonly string[];
         },
     );
     const columnAt = (screen: number): number => Math.max(0, Math.round((screen * screenWidth) / width));
-    const drawn = { from: columnAt(screens - 1), to: columnAt(screens - 1 + SCREENS_DRAWN) };
+    // The first frame holds only the columns in view.
+    const settled = useDeferredValue(true, false);
+    const inView = Math.ceil((screenWidth - size.tableDate * fontScale) / width);
+    const drawn = { from: columnAt(screens - 1), to: settled ? columnAt(screens - 1 + SCREENS_DRAWN) : inView };
 
     const writeCell = cellWriter(t);
     const names = columns.points.map((key) => pointName(t, key));
@@ -59,7 +64,7 @@ export function EphemerisTable({ clocks, columns }: { clocks: readonly string[];
             <View role="group" aria-label={t('ephemeris.title')} style={styles.grow}>
                 <View style={[styles.row, styles.header]}>
                     <DateCell scrolled={scrolled} text={t('form.date.label')} />
-                    {columns.points.map((key, column) => (
+                    {columns.points.slice(0, settled ? undefined : inView).map((key, column) => (
                         <View key={key} style={[styles.heading, { width }]}>
                             <Glyph name={key} />
                             <Text variant="tiny" tone="reading" centred>
@@ -79,6 +84,7 @@ export function EphemerisTable({ clocks, columns }: { clocks: readonly string[];
                             scrolled={scrolled}
                             drawn={drawn}
                             describe={describe}
+                            onOpen={onOpen}
                         />
                     )}
                     initialNumToRender={FIRST_ROWS}
@@ -92,9 +98,8 @@ export function EphemerisTable({ clocks, columns }: { clocks: readonly string[];
     );
 }
 
-interface RowProps {
+interface RowProps extends Omit<TableProps, 'clocks'> {
     clock: string;
-    columns: Columns;
     /** Of one cell. */
     width: number;
     scrolled: SharedValue<number>;
@@ -103,18 +108,13 @@ interface RowProps {
     describe: (cell: Cell | undefined, column: number) => string;
 }
 
-function Row({ clock, columns, width, scrolled, drawn, describe }: RowProps): ReactNode {
+function Row({ clock, columns, width, scrolled, drawn, describe, onOpen }: RowProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const router = useRouter();
     const cells = rowCells(clock, columns);
     const date = dateText(t, clock);
-    const open = (): void =>
-        router.push(
-            momentHref(momentChart(t('today.chartName', { date }), jdUtAt(columns.place, clock), columns.place)),
-        );
     return (
-        <Touch label={[date, ...cells.map(describe)].join(', ')} onPress={open} style={styles.row}>
+        <Touch label={[date, ...cells.map(describe)].join(', ')} onPress={() => onOpen(clock)} style={styles.row}>
             <DateCell scrolled={scrolled} text={dateText(t, clock, 'shortMonth')} />
             <View style={{ width: width * drawn.from }} />
             {cells.slice(drawn.from, drawn.to).map((cell, place) => (

@@ -11,6 +11,7 @@ import { useTyped, type Typed } from '@/components/form/use-typed';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { Card, Choice } from '@/components/ui';
 import { useDefaultPlace } from '@/hooks/use-default-place';
+import { useToday } from '@/hooks/use-today';
 import { dateText, timeText } from '@/i18n/format';
 import type { Place } from '@/records/place';
 import { readWholeNumber } from '@/records/read-whole-number';
@@ -41,8 +42,8 @@ interface Rows {
     check: () => boolean;
 }
 
-export function useRowFields(today: string): Rows {
-    const start = useDateField(today);
+export function useRowFields(): Rows {
+    const start = useDateField(useToday());
     const time = useTimeField('00:00:00');
     const count = useTyped(FIRST_ROW_COUNT, (text) => readWholeNumber(text, ROW_COUNTS), String);
     const [step, setStep] = useState<Step>('day');

@@ -5,6 +5,7 @@ import { isRetrograde } from '@/components/chart/point-facts';
 import { formatWithin, signOf, type Sign } from '@/hamburg/degrees';
 import type { Dial } from '@/hamburg/dials';
 import { isSmallBody, type PointKey, type Position } from '@/hamburg/points';
+import type { Span } from '@/hamburg/scan';
 import type { Orbits } from '@/hamburg/small-bodies';
 import { positionAt, type CastOptions } from '@/hamburg/tracks';
 import type { Place } from '@/records/place';
@@ -25,7 +26,7 @@ export interface Columns {
     scale: Scale;
     /** It gives the angles, and the clock on which the rows are read. */
     place: Place;
-    options: CastOptions;
+    options?: CastOptions;
     orbits: Orbits;
 }
 
@@ -41,6 +42,11 @@ export function rowClocks(start: string, step: Step, count: number): string[] {
     return Array.from({ length: count }, (_, row) =>
         step === 'month' ? addMonths(start, row) : addDays(start, row * STEP_DAYS[step]),
     );
+}
+
+export function spanOfRows(clocks: readonly string[], place: Place): Span | undefined {
+    if (clocks.length === 0) return undefined;
+    return { fromJdUt: jdUtAt(place, clocks[0]), toJdUt: jdUtAt(place, clocks[clocks.length - 1]) };
 }
 
 function cellOf(position: Position, scale: Scale): Cell {

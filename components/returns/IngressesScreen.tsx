@@ -34,7 +34,7 @@ export function IngressesScreen(): ReactNode {
                                     picture={<Tile glyphs={[sign]} />}
                                     title={title}
                                     lines={[exactTimeText(chart), t(`returns.ingresses.${sign}`, { next: year + 1 })]}
-                                    onPress={() => router.push(momentHref(chart))}
+                                    onPress={() => router.navigate(momentHref(chart))}
                                 />
                             </TimelineItem>
                         );

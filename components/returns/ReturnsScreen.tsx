@@ -10,7 +10,7 @@ import { useStored } from '@/contexts/stores';
 import type { Luminary } from '@/hamburg/returns';
 import { useToday } from '@/hooks/use-today';
 import { dateText } from '@/i18n/format';
-import { isCastFromMoment, type Chart } from '@/records/chart';
+import { isCastFromMoment, jdUtOf, type Chart } from '@/records/chart';
 import { placeOfChart } from '@/records/moment-chart';
 import { returnCharts } from './return-charts';
 import { ReturnCard } from './ReturnCard';
@@ -80,6 +80,7 @@ function Returns({ parent }: { parent: Chart }): ReactNode {
                     />
                 )}
             </Card>
+            {found.some((chart) => jdUtOf(chart) < jdUtOf(parent) - 1) && <Notice text={t('returns.beforeBirth')} />}
             {found.map((chart, rank) => (
                 <ReturnCard key={rank} chart={chart} body={body} first={rank === 0} />
             ))}
