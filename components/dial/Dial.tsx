@@ -13,6 +13,9 @@ import type { Pointer } from './pointer';
 import { PointerLayer } from './PointerLayer';
 import { useDialGesture } from './use-dial-gesture';
 
+/** So near the pivot a drag would only jerk the pointer. A swipe there scrolls the page, which the dial can fill. */
+const MIDDLE_SHARE = 0.9;
+
 interface DialProps {
     model: DialModel;
     index: DialIndex;
@@ -29,25 +32,35 @@ export function Dial({ model, index, pointer, selected, label, onTap }: DialProp
     const { t } = useTranslation();
     const { gesture, angleDeg } = useDialGesture(model, pointer, (tap) => onTap?.(glyphNear(model, tap)));
     return (
-        <GestureDetector gesture={gesture}>
-            <View
-                accessible
-                collapsable={false}
-                role="img"
-                aria-label={label ?? t('dial.drawing', { dial: DIAL_NAMES[model.dial] })}
-                style={[styles.disc, { width: model.side, height: model.side }]}
-            >
-                <View style={styles.layers}>
-                    <DialFace model={model} />
-                    <ChordLayer model={model} index={index} pointer={pointer} selected={selected} />
-                    <PointerLayer model={model} angleDeg={angleDeg} orbDeg={index.orbDeg} crossArms={index.crossArms} />
+        <View style={styles.stage}>
+            <GestureDetector gesture={gesture}>
+                <View
+                    accessible
+                    collapsable={false}
+                    role="img"
+                    aria-label={label ?? t('dial.drawing', { dial: DIAL_NAMES[model.dial] })}
+                    style={[styles.disc, { width: model.side, height: model.side }]}
+                >
+                    <View style={styles.layers}>
+                        <DialFace model={model} />
+                        <ChordLayer model={model} index={index} pointer={pointer} selected={selected} />
+                        <PointerLayer
+                            model={model}
+                            angleDeg={angleDeg}
+                            orbDeg={index.orbDeg}
+                            crossArms={index.crossArms}
+                        />
+                    </View>
                 </View>
-            </View>
-        </GestureDetector>
+            </GestureDetector>
+            <View collapsable={false} style={[styles.middle, { width: model.hubRadius * MIDDLE_SHARE }]} />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    disc: { alignSelf: 'center', borderRadius: radius.pill, overflow: 'hidden' },
+    stage: { alignItems: 'center', justifyContent: 'center' },
+    middle: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill, pointerEvents: 'box-only' },
+    disc: { borderRadius: radius.pill, overflow: 'hidden' },
     layers: { pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import { findMidpoints } from '@/hamburg/axes';
 import { castChart, castPositions } from '@/hamburg/cast';
 import { indexDial } from '@/hamburg/dial-index';
 import { formatHouseCell, houseTable } from '@/hamburg/houses';
+import { findPictures } from '@/hamburg/pictures';
 import { BASE_POINTS, onRing } from '@/hamburg/points';
 import { solarArcDeg } from '@/hamburg/solar-arc';
 import { findTriples } from '@/hamburg/symmetries';
@@ -78,4 +79,13 @@ test.each([
 ])('the arc of Wilhelm II on %s is within 2′ of Witte’s %d°%d′', (date, degrees, minutes) => {
     const arcDeg = solarArcDeg(momentAt('1859-01-27T14:00').jdUt, momentAt(`${date}T12:00`).jdUt);
     expect(Math.abs((arcDeg - degrees) * 60 - minutes)).toBeLessThan(2);
+});
+
+test('the picture that the two advanced angles always form is not listed', () => {
+    const birth = momentAt('1990-06-15T12:30:00');
+    const positions = castPositions(birth, { asOfJdUt: birth.jdUt + 12_000 });
+    const angles = onRing(positions, 'natal', ['midheaven', 'ascendant', 'advancedMeridian', 'advancedAscendant']);
+    expect(findPictures(indexDial(angles, { dial: 360, orbDeg: 1 }))).toEqual([]);
+    angles[3].lonDeg += 0.5;
+    expect(findPictures(indexDial(angles, { dial: 360, orbDeg: 1 }))).toHaveLength(1);
 });
