@@ -21,7 +21,7 @@ export function Readout(): ReactNode {
     const styles = useStyles();
     const { index, pointer } = useWorkspace();
     const { selected, select } = useSelection();
-    const axisDeg = usePointerDeg(pointer);
+    const axisDeg = usePointerDeg(pointer, 'readout');
     const [tapped, setTapped] = useState<Pattern>();
     const [unrolledAtDeg, setUnrolledAtDeg] = useState<number>();
     const { points, midpoints } = readAxis(index, axisDeg);

@@ -6,6 +6,7 @@ import { FlatList, Platform, ScrollView, useWindowDimensions, View, type ViewSty
 import { Track } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { dialSize, space } from '@/theme';
+import { AfterTheDial } from './AfterTheDial';
 import { DialDesk } from './DialDesk';
 import type { Panel } from './workspace-context';
 
@@ -76,7 +77,9 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
             aria-label={t(panel.labelKey)}
             style={[styles.panel, !wide && { minHeight: height * DIAL_SHARE_OF_HEIGHT }]}
         >
-            <panel.Component />
+            <AfterTheDial>
+                <panel.Component />
+            </AfterTheDial>
         </View>
     );
     return (

@@ -11,6 +11,9 @@ import type { ChartView } from './workspace-context';
 
 export const MOST_RINGS = 3;
 
+/** A ring's name can stand four times in the title of one picture. */
+const shortName = (name: string): string => name.replace(/^(.{17}).{2,}/su, '$1…');
+
 /** The members of an overlay that were asked for, or else the first ones. */
 export function shownMembers(members: Member[], askedIds: readonly string[] = []): Member[] {
     const asked = members.filter(({ chart }) => askedIds.includes(chart.id));
@@ -45,7 +48,7 @@ export function chartRings(
         const color = colors.find((candidate) => rings.every((ring) => ring.color !== candidate));
         rings.push({
             id,
-            label: member.chart.name,
+            label: shortName(member.chart.name),
             mark: `${place + 1}`,
             color,
             points: onRing(member.horoscope.positions, id, enabledPoints),

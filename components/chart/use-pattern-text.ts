@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { patternText, type PatternText } from './pattern-text';
+import type { PatternText } from './pattern-text';
 import { useWorkspace } from './workspace-context';
 
 export function usePatternText(): PatternText {
-    return patternText(useTranslation().t, useWorkspace().rings);
+    return useWorkspace().text;
 }

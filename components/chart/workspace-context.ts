@@ -8,6 +8,7 @@ import type { DialIndex } from '@/hamburg/dial-index';
 import type { Pattern } from '@/hamburg/pattern';
 import type { DialPoint } from '@/hamburg/points';
 import type { Chart, ChartSettings } from '@/records/chart';
+import type { PatternText } from './pattern-text';
 import type { ChartHoroscope } from './use-horoscope';
 
 /** How a chart is being looked at. */
@@ -26,6 +27,7 @@ export interface WorkspaceValue extends ViewControl {
     /** Every drawn point, ring by ring. */
     points: DialPoint[];
     index: DialIndex;
+    text: PatternText;
     /** Scrolls back up to the dial; absent when the dial stands beside the sub-tabs. */
     showDial?: () => void;
     /** Scrolls the sub-tabs to the top of the screen. */

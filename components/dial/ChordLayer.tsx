@@ -32,7 +32,7 @@ interface ChordLayerProps {
 /** Joins the pairs that lie symmetric about the pointer, at their true angles, and draws the selection in gold. */
 export function ChordLayer({ model, index, pointer, selected }: ChordLayerProps): ReactNode {
     const { gold, lavender } = usePalette();
-    const symmetric = listed(index, pairsOnAxis(index, usePointerDeg(pointer))).slice(0, MOST_CHORDS);
+    const symmetric = listed(index, pairsOnAxis(index, usePointerDeg(pointer, 'chords'))).slice(0, MOST_CHORDS);
     const chords = (pairs: DialPoint[][]): string =>
         pairs
             .map((pair) => pathThrough(...pair.map(({ lonDeg }) => xyAt(model.hubRadius, angleOn(model, lonDeg)))))

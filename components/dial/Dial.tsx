@@ -61,6 +61,6 @@ export function Dial({ model, index, pointer, selected, label, onTap }: DialProp
 const styles = StyleSheet.create({
     stage: { alignItems: 'center', justifyContent: 'center' },
     middle: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill, pointerEvents: 'box-only' },
-    disc: { borderRadius: radius.pill, overflow: 'hidden' },
-    layers: { pointerEvents: 'none' },
+    disc: { borderRadius: radius.pill },
+    layers: { pointerEvents: 'none', overflow: 'hidden' },
 });

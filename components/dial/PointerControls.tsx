@@ -59,7 +59,7 @@ interface DegreeFieldProps {
 
 function DegreeField({ pointer, dial, typed, onType, onSubmit }: DegreeFieldProps): ReactNode {
     const { t } = useTranslation();
-    const pointerDeg = usePointerDeg(pointer);
+    const pointerDeg = usePointerDeg(pointer, 'degree');
     return (
         <Field
             label={t('dial.pointer')}

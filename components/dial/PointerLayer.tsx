@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { usePalette } from '@/contexts/palette';
@@ -22,7 +22,7 @@ export function PointerLayer({ model, angleDeg, orbDeg, crossArms }: PointerLaye
     const { side, dial, scaleRadius, fieldRadius } = model;
     const { arrow, pivot, line, bold, hairline } = dialSize;
     const turning = useAnimatedStyle(() => ({
-        transform: [{ perspective: side }, { rotate: `${-angleDeg.get()}deg` }],
+        transform: [{ rotate: `${-angleDeg.get()}deg` }],
     }));
     const orbs = (crossArms ? [0, 90, 180, 270] : [0, 180]).map(
         (armDeg) => `${arcPath(scaleRadius, armDeg, (orbDeg * 360) / dial)}L0 0Z`,
@@ -34,7 +34,7 @@ export function PointerLayer({ model, angleDeg, orbDeg, crossArms }: PointerLaye
         { x: -arrow, y: 2.5 * arrow - fieldRadius },
     );
     return (
-        <Animated.View testID="pointer" style={[StyleSheet.absoluteFill, turning]}>
+        <Animated.View testID="pointer" style={[styles.layer, turning]}>
             <Svg width={side} height={side} viewBox={viewBoxOf(model)}>
                 <Path d={orbs.join('')} fill={goldSoft} />
                 <Path
@@ -69,3 +69,8 @@ export function PointerLayer({ model, angleDeg, orbDeg, crossArms }: PointerLaye
         </Animated.View>
     );
 }
+
+const styles = StyleSheet.create({
+    // Told so, a browser turns the layer without painting anything again.
+    layer: { position: 'absolute', inset: 0, ...Platform.select({ web: { willChange: 'transform' } }) },
+});

@@ -28,16 +28,18 @@ export function usePointer(startDeg: number): Pointer {
     return useState(() => createPointer(startDeg))[0];
 }
 
-/** Follows a pointer. During a drag it yields to the frames that turn the pointer itself. */
-export function usePointerDeg(pointer: Pointer): number {
+const FOLLOWERS = ['chords', 'degree', 'readout'] as const;
+
+/** Follows a pointer. During a drag its followers take turns, so that no frame has more than one of them to draw. */
+export function usePointerDeg(pointer: Pointer, follower: (typeof FOLLOWERS)[number]): number {
     const [shownDeg, setShownDeg] = useState(pointer.get);
-    useEffect(
-        () =>
-            pointer.subscribe(({ lonDeg, dragging }) => {
-                if (dragging) startTransition(() => setShownDeg(lonDeg));
-                else setShownDeg(lonDeg);
-            }),
-        [pointer],
-    );
+    useEffect(() => {
+        let turn = 0;
+        return pointer.subscribe(({ lonDeg, dragging }) => {
+            turn = (turn + 1) % FOLLOWERS.length;
+            if (!dragging) setShownDeg(lonDeg);
+            else if (FOLLOWERS[turn] === follower) startTransition(() => setShownDeg(lonDeg));
+        });
+    }, [pointer, follower]);
     return shownDeg;
 }

@@ -9,8 +9,8 @@ import { angleOn, type DialModel } from './dial-model';
 import type { Xy } from './geometry';
 import type { Pointer } from './pointer';
 
-/** How often a drag tells the readout where it is: as fast as anyone reads. */
-const REPORT_EVERY_MS = 90;
+/** How often a drag reports where it is. Each follower takes one report in three: as fast as anyone reads. */
+const REPORT_EVERY_MS = 40;
 
 function clockMs(): number {
     'worklet';

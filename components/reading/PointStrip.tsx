@@ -1,5 +1,5 @@
 /** A strip of point chips. A tap selects the point on the dial too. */
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { usePatternText } from '@/components/chart/use-pattern-text';
@@ -32,7 +32,10 @@ export function PointStrip({ points, value, onChange, wholeLabel }: PointStripPr
     const shown = points.filter(({ ring }) => ring === ringId);
     const place = shown.findIndex(({ id }) => id === value?.id);
     const offset = Math.max(0, place - CHIPS_BEFORE_CHOSEN) * PITCH;
-    useEffect(() => strip.current?.scrollToOffset({ offset }), [offset]);
+    const [laidOut, setLaidOut] = useState(false);
+    useEffect(() => {
+        if (laidOut) strip.current?.scrollToOffset({ offset });
+    }, [offset, laidOut]);
 
     const choose = (point?: DialPoint): void => {
         onChange?.(point);
@@ -65,7 +68,8 @@ export function PointStrip({ points, value, onChange, wholeLabel }: PointStripPr
                     keyExtractor={({ id }) => id}
                     initialNumToRender={FIRST_CHIPS}
                     getItemLayout={(_, index) => ({ index, length: PITCH, offset: index * PITCH })}
-                    onLayout={() => strip.current?.scrollToOffset({ offset, animated: false })}
+                    windowSize={3}
+                    onLayout={() => setLaidOut(true)}
                     renderItem={({ item }) => (
                         <View style={styles.slot}>
                             <Chip

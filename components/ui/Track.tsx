@@ -1,8 +1,8 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themedStyles } from '@/contexts/palette';
 import { radius, space } from '@/theme';
-import type { ChoiceProps } from './Choice';
+import type { ChoiceProps, Option } from './Choice';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -10,16 +10,14 @@ import { Touch } from './Touch';
 export function Track<T extends string | number>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
     const styles = useStyles();
     const scroller = useRef<ScrollView>(null);
-    const width = useRef(0);
-    const centres = useRef(new Map<T | undefined, number>());
-    const reveal = (animated: boolean): void => {
-        const centre = centres.current.get(value);
-        if (centre && width.current) scroller.current?.scrollTo({ x: centre - width.current / 2, animated });
-    };
+    const [width, setWidth] = useState(0);
+    const [centres, setCentres] = useState<Record<string, number>>({});
+    const offset = width && Math.max(0, (centres[String(value)] ?? 0) - width / 2);
     useEffect(() => {
-        const frame = requestAnimationFrame(() => reveal(true));
+        const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ x: offset }));
         return () => cancelAnimationFrame(frame);
-    });
+    }, [offset]);
+    const onCentre = (tab: T, centre: number): void => setCentres((known) => ({ ...known, [tab]: centre }));
     return (
         <ScrollView
             ref={scroller}
@@ -28,34 +26,46 @@ export function Track<T extends string | number>({ label, options, value, onChan
             keyboardShouldPersistTaps="handled"
             style={styles.track}
             contentContainerStyle={styles.grow}
-            onLayout={({ nativeEvent }) => {
-                width.current = nativeEvent.layout.width;
-                reveal(false);
-            }}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
             <View role="tablist" aria-label={label} style={[styles.grow, styles.tabs]}>
                 {options.map((option) => (
-                    <Touch
+                    <Tab
                         key={option.value}
-                        role="tab"
-                        label={option.label}
-                        aria-selected={option.value === value}
-                        onPress={() => onChange(option.value)}
-                        onLayout={({ nativeEvent: { layout } }) => {
-                            centres.current.set(option.value, layout.x + layout.width / 2);
-                            if (option.value === value) reveal(false);
-                        }}
-                        style={styles.tab}
-                    >
-                        <View style={[styles.pill, option.value === value && styles.active]}>
-                            <Text variant="label" tone={option.value === value ? 'onGold' : 'reading'}>
-                                {option.label}
-                            </Text>
-                        </View>
-                    </Touch>
+                        {...option}
+                        active={option.value === value}
+                        onChange={onChange}
+                        onCentre={onCentre}
+                    />
                 ))}
             </View>
         </ScrollView>
+    );
+}
+
+interface TabProps<T> extends Option<T> {
+    active: boolean;
+    onChange: (value: T) => void;
+    onCentre: (value: T, centre: number) => void;
+}
+
+function Tab<T>({ value, label, active, onChange, onCentre }: TabProps<T>): ReactNode {
+    const styles = useStyles();
+    return (
+        <Touch
+            role="tab"
+            label={label}
+            aria-selected={active}
+            onPress={() => onChange(value)}
+            onLayout={({ nativeEvent: { layout } }) => onCentre(value, layout.x + layout.width / 2)}
+            style={styles.tab}
+        >
+            <View style={[styles.pill, active && styles.active]}>
+                <Text variant="label" tone={active ? 'onGold' : 'reading'}>
+                    {label}
+                </Text>
+            </View>
+        </Touch>
     );
 }
 
