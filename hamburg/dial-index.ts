@@ -5,6 +5,7 @@
 import { distanceDeg } from '@/astronomy/angles';
 import type { Dial } from './dials';
 import { NATAL_RING, RANK_OF, type DialPoint, type PointKey } from './points';
+import { DIRECTED_RING } from './solar-arc';
 import { sortCircle, type SortedCircle } from './sorted-circle';
 
 export interface Reading {
@@ -52,7 +53,9 @@ function takesPart(point: DialPoint, drawn: readonly DialPoint[]): boolean {
     const repeats = (isOriginal: (other: DialPoint) => boolean): boolean =>
         drawn.some((other) => isOriginal(other) && distanceDeg(other.lonDeg - lonDeg) < REPEAT_DEG);
     if (key === 'vernalPoint') return !repeats((other) => other.key === key && compareInSchoolOrder(other, point) < 0);
-    if (key in DERIVED_FROM) return !repeats((other) => other.key === DERIVED_FROM[key] && other.ring === ring);
+    const sourceRings = [ring, DIRECTED_RING];
+    if (key in DERIVED_FROM)
+        return !repeats((other) => other.key === DERIVED_FROM[key] && sourceRings.includes(other.ring));
     return key !== 'southNode';
 }
 

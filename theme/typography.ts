@@ -23,7 +23,7 @@ export const typography = {
     small: { fontFamily: font.sans, fontSize: 14, lineHeight: 20 },
     label: { fontFamily: font.sansBold, fontSize: 14, lineHeight: 20 },
     figure: { fontFamily: font.sansBold, fontSize: 14, lineHeight: 20, fontVariant: ['tabular-nums'] },
-    caption: { fontFamily: font.sans, fontSize: 12, lineHeight: 16, fontVariant: ['tabular-nums'] },
+    caption: { fontFamily: font.sans, fontSize: 12, lineHeight: 16 },
     capitals: {
         fontFamily: font.sansBold,
         fontSize: 12,

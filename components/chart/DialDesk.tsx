@@ -8,6 +8,7 @@ import { PointerControls } from '@/components/dial/PointerControls';
 import { AngleBasis } from '@/components/reading/AngleBasis';
 import { useSettings } from '@/contexts/settings';
 import { pointPattern, type Pattern } from '@/hamburg/pattern';
+import { AfterTheDial } from './AfterTheDial';
 import { housesOnDial } from './chart-rings';
 import { ChartNotices } from './ChartNotices';
 import { OrbButton } from './OrbButton';
@@ -18,11 +19,22 @@ import { Tooltip } from './Tooltip';
 import { useSelection, useWorkspace } from './workspace-context';
 
 export function DialDesk({ side }: { side: number }): ReactNode {
-    const { view, changeView, index, pointer } = useWorkspace();
+    const { view, changeView } = useWorkspace();
     return (
         <>
             <DialTrack value={view.dial} onChange={(dial) => changeView({ dial })} />
             <DialStage side={side} />
+            <AfterTheDial>
+                <UnderTheDial />
+            </AfterTheDial>
+        </>
+    );
+}
+
+function UnderTheDial(): ReactNode {
+    const { index, pointer } = useWorkspace();
+    return (
+        <>
             <RingLegend />
             <PointerControls pointer={pointer} index={index} />
             <Readout />

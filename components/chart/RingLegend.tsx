@@ -9,7 +9,7 @@ export function RingLegend(): ReactNode {
     const { rings } = useWorkspace();
     if (rings.length < 2) return null;
     return (
-        <Inline gap="md" centred>
+        <Inline centred wrap>
             {rings.map(({ id, label, mark, color }) => (
                 <Inline key={id} gap="xs" style={styles.shrink}>
                     <View style={[styles.dot, { backgroundColor: color }]} />

@@ -1,6 +1,6 @@
 /** On a phone the dial scrolls away above sticky sub-tabs; in a wide window it stands beside them. */
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, type ReactNode, type RefObject } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Track } from '@/components/ui';
@@ -8,6 +8,7 @@ import { themedStyles } from '@/contexts/palette';
 import { dialSize, space } from '@/theme';
 import { AfterTheDial } from './AfterTheDial';
 import { DialDesk } from './DialDesk';
+import { usePanelKey } from './use-panel-key';
 import type { Panel } from './workspace-context';
 
 const PARTS = ['tabs', 'panel'];
@@ -19,7 +20,7 @@ export interface WorkspaceParts {
     /** An unknown key shows the first panel. */
     panelKey?: string;
     onPanel: (key: string) => void;
-    /** Above the dial: a headline, a date stepper. */
+    /** Above the dial, or in a wide window above the sub-tabs: a headline, a date stepper. */
     above?: ReactNode;
 }
 
@@ -34,7 +35,10 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
     const { width, height } = useWindowDimensions();
     const deskHeight = useRef(0);
     const scrolled = useRef(0);
-    const panel = panels.find(({ key }) => key === panelKey) ?? panels[0];
+    const [shownKey, showKey] = usePanelKey(panelKey, onPanel);
+    const panel = panels.find(({ key }) => key === shownKey) ?? panels[0];
+    // The first frame is the dial's alone.
+    const opened = useDeferredValue(true, false);
     const room = wide ? Math.min(width / 2 - space.xxl, height * DIAL_SHARE_OF_HEIGHT) : width - space.lg;
     const side = Math.floor(Math.max(dialSize.smallest, Math.min(dialSize.largest, room)));
 
@@ -43,8 +47,8 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
     const { topic } = useLocalSearchParams<{ topic?: string }>();
     const onNewTopic = useEffectEvent(showPanel);
     useEffect(() => {
-        if (topic) onNewTopic();
-    }, [topic]);
+        if (topic && opened) onNewTopic();
+    }, [topic, opened]);
     const measureDesk = (measured: number): void => {
         const isFirst = deskHeight.current === 0;
         deskHeight.current = measured;
@@ -52,14 +56,9 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
     };
     const open = (key: string): void => {
         if (scrolled.current > deskHeight.current) showPanel();
-        onPanel(key);
+        showKey(key);
     };
-    const desk = (
-        <View style={styles.desk}>
-            {above}
-            <DialDesk side={side} />
-        </View>
-    );
+    const desk = <DialDesk side={side} />;
     const tabs = (
         <View style={styles.tabs}>
             <Track
@@ -77,15 +76,17 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
             aria-label={t(panel.labelKey)}
             style={[styles.panel, !wide && { minHeight: height * DIAL_SHARE_OF_HEIGHT }]}
         >
-            <AfterTheDial>
-                <panel.Component />
-            </AfterTheDial>
+            <AfterTheDial>{opened && <panel.Component />}</AfterTheDial>
         </View>
     );
     return (
         <View style={styles.columns}>
             {wide && (
-                <ScrollView keyboardShouldPersistTaps="handled" style={[styles.side, { width: side + space.xxl }]}>
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    style={[styles.side, { width: side + space.xxl }]}
+                    contentContainerStyle={styles.desk}
+                >
                     {desk}
                 </ScrollView>
             )}
@@ -95,13 +96,20 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
                 keyExtractor={String}
                 renderItem={({ item }) => (item === 'tabs' ? tabs : content)}
                 ListHeaderComponent={
-                    <View onLayout={({ nativeEvent }) => measureDesk(nativeEvent.layout.height)}>{!wide && desk}</View>
+                    <View
+                        onLayout={({ nativeEvent }) => measureDesk(nativeEvent.layout.height)}
+                        style={(!wide || !!above) && styles.desk}
+                    >
+                        {above}
+                        {!wide && desk}
+                    </View>
                 }
                 stickyHeaderIndices={STICKY}
                 removeClippedSubviews={false}
                 keyboardShouldPersistTaps="handled"
                 onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
                 style={styles.main}
+                contentContainerStyle={styles.parts}
             />
         </View>
     );
@@ -113,6 +121,8 @@ const useStyles = themedStyles((palette) => ({
     // In a browser, a positioned or transformed scroller makes a nested list measure its offset from the viewport
     // and not from the content. It then counts the scroll twice, and draws rows far below those in view.
     main: { flex: 1, ...Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } }) },
+    // As flex items, the rows would be laid out again with every change of the dial.
+    parts: { ...Platform.select({ web: { display: 'block' as 'flex' } }) },
     desk: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
     tabs: { paddingHorizontal: space.lg, paddingBottom: space.sm, backgroundColor: palette.page },
     panel: { paddingHorizontal: space.lg, paddingBottom: space.xxl },

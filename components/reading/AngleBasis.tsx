@@ -5,7 +5,7 @@ import { useWorkspace } from '@/components/chart/workspace-context';
 import { DateField, useDateField } from '@/components/form/DateField';
 import { FoldedRow } from '@/components/form/FoldedRow';
 import { PlacePicker } from '@/components/places/PlacePicker';
-import { Button, Card } from '@/components/ui';
+import { Button, Column } from '@/components/ui';
 import { useSettings } from '@/contexts/settings';
 import type { PointKey } from '@/hamburg/points';
 import { useToday } from '@/hooks/use-today';
@@ -19,10 +19,10 @@ export function AngleBasis(): ReactNode {
     // A custom chart's angles are typed, and follow neither a place nor a date.
     if (chart.kind === 'custom' || !(local || advanced)) return null;
     return (
-        <Card>
+        <Column gap="xs">
             {local && <LocalPlace />}
             {advanced && <AsOfDate />}
-        </Card>
+        </Column>
     );
 }
 

@@ -7,7 +7,7 @@ import { Button, Column, EmptyState, Field, Heading, Notice, ResultRow } from '@
 import { useStored } from '@/contexts/stores';
 import { pointPattern } from '@/hamburg/pattern';
 import type { DialPoint, PointKey } from '@/hamburg/points';
-import { pointName } from '@/i18n/format';
+import { countText, pointName } from '@/i18n/format';
 import { LIMITS } from '@/records/limits';
 import { PointStrip } from './PointStrip';
 import { useNote, type NoteSubject } from './use-note';
@@ -81,7 +81,8 @@ function NoteEditor({ subject }: { subject: NoteSubject }): ReactNode {
         return () => subscription.remove();
     }, [showPanel]);
     const { pointKey } = subject;
-    const count = t('reading.notes.length', { length: [...body].length, max: LIMITS.note.max });
+    const max = countText(t, LIMITS.note.max);
+    const count = t('reading.notes.length', { length: countText(t, [...body].length), max });
     return (
         <>
             <Field
@@ -95,7 +96,7 @@ function NoteEditor({ subject }: { subject: NoteSubject }): ReactNode {
                 onChangeText={change}
                 placeholder={t('reading.notes.placeholder')}
                 hint={body ? `${t(`reading.notes.state.${state}`)} · ${count}` : t('reading.notes.hint')}
-                error={excess > 0 ? t('reading.notes.tooLong', { excess, max: LIMITS.note.max }) : undefined}
+                error={excess > 0 ? t('reading.notes.tooLong', { excess: countText(t, excess), max }) : undefined}
                 numberOfLines={EDITOR_LINES}
                 multiline
             />

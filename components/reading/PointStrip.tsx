@@ -1,7 +1,7 @@
 /** A strip of point chips. A tap selects the point on the dial too. */
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePatternText } from '@/components/chart/use-pattern-text';
 import { useSelection, useWorkspace } from '@/components/chart/workspace-context';
 import { Chip, Choice, Inline } from '@/components/ui';
@@ -10,7 +10,7 @@ import type { DialPoint } from '@/hamburg/points';
 import { size, space } from '@/theme';
 
 const PITCH = size.touch + space.xs;
-/** As many as a phone shows. */
+/** As many as a phone shows. The others follow at once. */
 const FIRST_CHIPS = 8;
 const CHIPS_BEFORE_CHOSEN = 2.5;
 
@@ -27,15 +27,17 @@ export function PointStrip({ points, value, onChange, wholeLabel }: PointStripPr
     const { select } = useSelection();
     const { nameOf } = usePatternText();
     const rings = useWorkspace().rings.filter(({ id }) => points.some(({ ring }) => ring === id));
-    const strip = useRef<FlatList<DialPoint>>(null);
+    const strip = useRef<ScrollView>(null);
     const ringId = value?.ring ?? rings[0]?.id;
     const shown = points.filter(({ ring }) => ring === ringId);
     const place = shown.findIndex(({ id }) => id === value?.id);
     const offset = Math.max(0, place - CHIPS_BEFORE_CHOSEN) * PITCH;
-    const [laidOut, setLaidOut] = useState(false);
+    const whole = useDeferredValue(true, false);
     useEffect(() => {
-        if (laidOut) strip.current?.scrollToOffset({ offset });
-    }, [offset, laidOut]);
+        if (!whole) return;
+        const frame = requestAnimationFrame(() => strip.current?.scrollTo({ x: offset }));
+        return () => cancelAnimationFrame(frame);
+    }, [offset, whole]);
 
     const choose = (point?: DialPoint): void => {
         onChange?.(point);
@@ -59,33 +61,28 @@ export function PointStrip({ points, value, onChange, wholeLabel }: PointStripPr
             )}
             <Inline role="radiogroup" aria-label={t('reading.kind.point')}>
                 {!!wholeLabel && <Chip role="radio" label={wholeLabel} chosen={!value} onPress={() => choose()} />}
-                <FlatList
+                <ScrollView
                     ref={strip}
                     horizontal
                     showsHorizontalScrollIndicator={false}
                     keyboardShouldPersistTaps="handled"
-                    data={shown}
-                    keyExtractor={({ id }) => id}
-                    initialNumToRender={FIRST_CHIPS}
-                    getItemLayout={(_, index) => ({ index, length: PITCH, offset: index * PITCH })}
-                    windowSize={3}
-                    onLayout={() => setLaidOut(true)}
-                    renderItem={({ item }) => (
-                        <View style={styles.slot}>
-                            <Chip
-                                role="radio"
-                                label={nameOf(item)}
-                                glyph={item.key}
-                                chosen={item.id === value?.id}
-                                onPress={() => choose(item)}
-                                glyphOnly
-                            />
-                        </View>
-                    )}
-                />
+                    contentContainerStyle={styles.chips}
+                >
+                    {(whole ? shown : shown.slice(0, FIRST_CHIPS)).map((point) => (
+                        <Chip
+                            key={point.id}
+                            role="radio"
+                            label={nameOf(point)}
+                            glyph={point.key}
+                            chosen={point.id === value?.id}
+                            onPress={() => choose(point)}
+                            glyphOnly
+                        />
+                    ))}
+                </ScrollView>
             </Inline>
         </View>
     );
 }
 
-const styles = StyleSheet.create({ slot: { width: PITCH, paddingRight: space.xs } });
+const styles = StyleSheet.create({ chips: { gap: space.xs } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
-import { numberText } from '@/i18n/format';
+import { countText, numberText } from '@/i18n/format';
 
 interface TallyProps {
     found: number;
@@ -15,7 +15,10 @@ export function Tally({ found, expected, wording = 'reading.chance', centred }: 
     const { t } = useTranslation();
     return (
         <Text variant="caption" tone="quiet" centred={centred}>
-            {t(wording, { found, expected: numberText(t, expected, expected < 10 ? 1 : 0) })}
+            {t(wording, {
+                found: countText(t, found),
+                expected: expected < 10 ? numberText(t, expected, 1) : countText(t, Math.round(expected)),
+            })}
         </Text>
     );
 }

@@ -14,7 +14,7 @@ import { placeOfChart } from '@/records/moment-chart';
 import { size } from '@/theme';
 import { SkyTools } from './SkyTools';
 
-export function TodayHeadline({ chart: { datetimeLocal } }: { chart: Chart }): ReactNode {
+function TodayHeadline({ chart: { datetimeLocal } }: { chart: Chart }): ReactNode {
     const { t } = useTranslation();
     return (
         <Headline

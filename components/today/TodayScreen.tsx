@@ -1,14 +1,13 @@
 /** The chart of the moment, at the default location. */
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ChartActions } from '@/components/chart/ChartActions';
 import { useChartView } from '@/components/chart/use-chart-view';
 import { useHoroscope } from '@/components/chart/use-horoscope';
 import { Workspace } from '@/components/chart/Workspace';
 import type { Panel, ViewControl } from '@/components/chart/workspace-context';
 import { READING_PANELS } from '@/components/reading/panels';
-import { Column, Loading, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { NATAL_RING, onRing } from '@/hamburg/points';
 import { useDefaultPlace } from '@/hooks/use-default-place';
 import { useNow } from '@/hooks/use-now';
@@ -16,9 +15,8 @@ import { dateText } from '@/i18n/format';
 import type { Chart } from '@/records/chart';
 import { momentChart } from '@/records/moment-chart';
 import { clockAt } from '@/records/zones';
-import { space } from '@/theme';
 import { DayPanel } from './DayPanel';
-import { TodayHeader, TodayHeadline } from './TodayHeader';
+import { TodayHeader } from './TodayHeader';
 
 const PANELS: readonly Panel[] = [{ key: 'day', labelKey: 'today.panel', Component: DayPanel }, ...READING_PANELS];
 
@@ -28,8 +26,6 @@ export function TodayScreen(): ReactNode {
     const jdUt = useNow();
     const chart = momentChart(t('today.chartName', { date: dateText(t, clockAt(place, jdUt)) }), jdUt, place);
     const control = useChartView(chart.id);
-    // The first cast has the tables to load, so the headline is drawn before it.
-    const settled = useDeferredValue(true, false);
     return (
         <Screen
             help={[...t('today.help', { returnObjects: true }), ...t('chart.help', { returnObjects: true })]}
@@ -37,14 +33,7 @@ export function TodayScreen(): ReactNode {
             scroll={false}
             plain
         >
-            {settled ? (
-                <SkyWorkspace chart={chart} control={control} />
-            ) : (
-                <Column style={styles.waiting}>
-                    <TodayHeadline chart={chart} />
-                    <Loading />
-                </Column>
-            )}
+            <SkyWorkspace chart={chart} control={control} />
         </Screen>
     );
 }
@@ -67,5 +56,3 @@ function SkyWorkspace({ chart, control }: { chart: Chart; control: ViewControl }
         />
     );
 }
-
-const styles = StyleSheet.create({ waiting: { paddingHorizontal: space.lg } });

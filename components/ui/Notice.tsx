@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/contexts/palette';
-import { radius, space } from '@/theme';
+import { radius, size, space } from '@/theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -34,6 +34,8 @@ const useStyles = themedStyles((palette) => ({
         gap: space.md,
         padding: space.md,
         borderRadius: radius.row,
+        borderWidth: size.line,
+        borderColor: palette.hairline,
         backgroundColor: palette.raised,
     },
 }));

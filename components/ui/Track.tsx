@@ -12,8 +12,9 @@ export function Track<T extends string | number>({ label, options, value, onChan
     const scroller = useRef<ScrollView>(null);
     const [width, setWidth] = useState(0);
     const [centres, setCentres] = useState<Record<string, number>>({});
-    const offset = width && Math.max(0, (centres[String(value)] ?? 0) - width / 2);
+    const offset = width > 0 ? Math.max(0, (centres[String(value)] ?? 0) - width / 2) : undefined;
     useEffect(() => {
+        if (offset === undefined) return;
         const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ x: offset }));
         return () => cancelAnimationFrame(frame);
     }, [offset]);

@@ -210,7 +210,7 @@ test('notes are saved as they are typed, and a text over the limit changes nothi
     await field(page, 'Note on the chart').pressSequentially('Ask about 1998.\nThe move?');
     await radio(page, 'Sun').click();
     await field(page, 'Note: Sun').fill('x'.repeat(10_000));
-    await expect(panel(page)).toContainText('Saved · 10000 / 10000');
+    await expect(panel(page)).toContainText('Saved · 10,000 / 10,000');
     await page.keyboard.insertText('more');
     await expect(panel(page).getByRole('alert')).toContainText('4 too many');
 
@@ -256,7 +256,7 @@ test('with all 43 points, a list draws only what is near the screen, down to its
     await page.keyboard.press('Escape');
     await expect(page.getByTestId(/^natal:/)).toHaveCount(43);
     await radio(page, 'All').click();
-    await expect(panel(page)).toContainText(/\d{4} found/);
+    await expect(panel(page)).toContainText(/\d,\d{3} found/);
     await picture(page, 'all-points');
     expect(await rows(page, /, Planetary picture/).count()).toBeLessThan(100);
 
