@@ -11,6 +11,8 @@ import { ROUTES, walkRoutes } from './routes';
 import { fillChart, momentAddress } from './sample-charts';
 
 test.use({ entry: 'production' });
+// In one worker: two would export into the same folder at once.
+test.describe.configure({ mode: 'default' });
 
 const ORBITS = Object.values(published.bodies);
 const HAMLET = { name: 'Zzyzx Hamlet', lat: 46, lon: 7, utcOffsetMinutes: 60 };

@@ -82,7 +82,7 @@ test.each([
 });
 
 test('the picture that the two advanced angles always form is not listed', () => {
-    const birth = momentAt('1990-06-15T12:30:00');
+    const birth = momentAt('1990-06-15T12:30');
     const positions = castPositions(birth, { asOfJdUt: birth.jdUt + 12_000 });
     const angles = onRing(positions, 'natal', ['midheaven', 'ascendant', 'advancedMeridian', 'advancedAscendant']);
     expect(findPictures(indexDial(angles, { dial: 360, orbDeg: 1 }))).toEqual([]);
