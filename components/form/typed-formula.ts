@@ -21,7 +21,12 @@ export interface FormulaRing {
     mark?: string;
 }
 
-const NAMES = [en, fr].map(({ names, formula }) => ({ ...names.point, ...formula.ring }));
+const NAMES = [
+    ...[en, fr].map(({ names, formula }) => ({ ...names.point, ...formula.ring })),
+    // French labels its rings with nouns, which suit any point, but people also type the adjectives.
+    { directed: 'dirigé', progressed: 'progressé' },
+    { natal: 'natale', directed: 'dirigée', progressed: 'progressée' },
+];
 
 export const KEYPAD_OPERATORS = { midpoint: '/', plus: ' + ', minus: ' − ', equals: ' = ' };
 

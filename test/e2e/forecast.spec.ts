@@ -192,7 +192,7 @@ test.describe('in French on a narrow phone', () => {
         await expect(control(page, 'radio', 'An')).toBeInViewport({ ratio: 1 });
         await expect(page.getByRole('img', { name: /^Cadran/ })).toBeInViewport({ ratio: 1 });
         await screenshot(page, 'forecast-fr');
-        await starting(page, '.+ \\(dirigé\\) = ').nth(1).scrollIntoViewIfNeeded();
+        await starting(page, '.+ \\(direction\\) = ').nth(1).scrollIntoViewIfNeeded();
         await screenshot(page, 'forecast-hits-fr');
     });
 });

@@ -31,6 +31,15 @@ test('a formula typed in one language is echoed in the other', () => {
     expect(spellOut(TRANSLATORS.en.t, value, RINGS)).toBe('Sun (directed)/Moon (Partner) = Mars');
 });
 
+test.each(['Lune dirigée / Vénus natale = Mars progressé', 'Lune (direction) / Vénus radix = Mars (progression)'])(
+    'French rings are echoed as nouns: %s',
+    (text) => {
+        expect(spellOut(TRANSLATORS.fr.t, readTypedFormula(text).value)).toBe(
+            'Lune (direction)/Vénus = Mars (progression)',
+        );
+    },
+);
+
 test('a key replaces one of its own kind, and erasing takes one key back', () => {
     expect(withOperator('', '/')).toBe('');
     expect(withTerm('Vernal Point', { key: 'sun' }, [])).toBe('SU');
