@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import type { Dictionary } from '@/content/dictionary';
 import { loadDictionary, loadedDictionary } from '@/content/load';
 import { LANGUAGES, type Language } from '@/records/settings';
-import { createSubscribers } from '@/services/storage/subscribers';
+import { createSubscribers } from '@/services/subscribers';
 import { useLanguage } from './use-language';
 import { usePrefetch } from './use-prefetch';
 

@@ -1,7 +1,7 @@
 /** Where the pointer stands. It lives outside React's state, so that only what shows it follows a drag. */
 import { startTransition, useEffect, useState } from 'react';
 import { wrapDeg } from '@/astronomy/angles';
-import { createSubscribers, type Subscribe } from '@/services/storage/subscribers';
+import { createSubscribers, type Subscribe } from '@/services/subscribers';
 
 export interface Pointer {
     /** The longitude under it. */

@@ -10,13 +10,13 @@ import {
     type RecordsByTable,
     type TableName,
 } from '@/records/tables';
+import { createSubscribers, type Subscribe } from '@/services/subscribers';
 import { inTransaction, type Connection } from './connection';
 import { failAs, StorageError } from './errors';
 import { migrate } from './migrations';
 import { createMirror, type TableReader } from './mirror';
 import { createQueue, type Queue } from './queue';
 import { batchesOf, deleteRows, putRows, readRows } from './rows';
-import { createSubscribers, type Subscribe } from './subscribers';
 
 export interface Changes {
     put?: Partial<RecordsByTable>;

@@ -1,9 +1,9 @@
 /** The control panel's values, kept as one JSON text in a key-value store. */
 import { validated } from '@/records/rules';
 import { DEFAULT_SETTINGS, salvageSettings, SETTINGS_RULE, type Settings } from '@/records/settings';
+import { createSubscribers, type Subscribe } from '@/services/subscribers';
 import { failAs } from './errors';
 import { createQueue } from './queue';
-import { createSubscribers, type Subscribe } from './subscribers';
 
 export const SETTINGS_KEY = 'octant.settings';
 
