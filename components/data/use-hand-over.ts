@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/contexts/toast';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import type { OutgoingFile } from '@/records/file-name';
 import { FileError } from '@/records/file-text';
 import { handOver } from '@/services/files';
@@ -18,19 +18,11 @@ const drawn = (): Promise<void> => new Promise((resolve) => requestAnimationFram
 export function useHandOver(): HandOver {
     const { t } = useTranslation();
     const toast = useToast();
-    const busy = useRef(false);
-    const [making, setMaking] = useState(false);
+    const { busy, oneAtATime } = useTapGuard();
     const report = (error: unknown): void =>
         toast(error instanceof FileError ? t('data.file.overfull', limitsText(t)) : t('data.file.notMade'), 'error');
     return {
-        making,
-        handOver: async (make) => {
-            if (busy.current) return;
-            busy.current = true;
-            setMaking(true);
-            await drawn().then(make).then(handOver).catch(report);
-            setMaking(false);
-            busy.current = false;
-        },
+        making: busy,
+        handOver: (make) => oneAtATime(() => drawn().then(make).then(handOver).catch(report)),
     };
 }

@@ -1,6 +1,6 @@
 /** Writes or edits one of the user's texts, with the built-in one at hand. */
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/form/use-discard-guard';
 import { NotFoundScreen } from '@/components/shell/DeadEnd';
@@ -9,6 +9,7 @@ import { TARGET_TYPE_OF } from '@/content/headwords';
 import { useStored, useStores } from '@/contexts/stores';
 import { useDictionary } from '@/hooks/use-dictionary';
 import { useLanguage } from '@/hooks/use-language';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { countText } from '@/i18n/format';
 import { INTERPRETATION_BODY_RULE } from '@/records/interpretation';
@@ -39,7 +40,7 @@ function InterpretationForm({ draft }: { draft: Draft<'interpretations'> }): Rea
     const write = useWrite();
     const [typed, setTyped] = useState(draft.body);
     const [tried, setTried] = useState(false);
-    const saving = useRef(false);
+    const { once } = useTapGuard();
     const body = typed.replaceAll('\0', '').trim();
     const guard = useDiscardGuard(body !== draft.body.trim());
     const headword = targetOf(draft.targetKey);
@@ -51,14 +52,13 @@ function InterpretationForm({ draft }: { draft: Draft<'interpretations'> }): Rea
             ? t('dictionary.own.tooLong', { number: countText(t, [...body].length), max })
             : undefined;
 
+    const leave = (): void => {
+        guard.release();
+        router.back();
+    };
     const save = async (): Promise<void> => {
         setTried(true);
-        if (problem || saving.current) return;
-        saving.current = true;
-        saving.current = await write(interpretations.save({ ...draft, body }), () => {
-            guard.release();
-            router.back();
-        });
+        if (!problem) await once(() => write(interpretations.save({ ...draft, body }), leave));
     };
     return (
         <Screen

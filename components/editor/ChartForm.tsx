@@ -8,6 +8,7 @@ import { Choice, Field, Screen } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useStores } from '@/contexts/stores';
 import { POINTS } from '@/hamburg/points';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import type { Chart, ChartKind } from '@/records/chart';
 import { LIMITS } from '@/records/limits';
@@ -35,7 +36,7 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
     const { view, pointer } = useChartView(id);
     const form = useChartForm(stored ?? template);
     const guard = useDiscardGuard(form.edited);
-    const [saving, setSaving] = useState(false);
+    const { busy, once } = useTapGuard();
     const { submitted } = form.moment;
     const custom = form.kind === 'custom';
     const refusal = t(custom && form.positions.blank ? 'editor.positions.blank' : 'form.incomplete');
@@ -53,17 +54,14 @@ export function ChartForm({ stored, template }: ChartFormProps): ReactNode {
     };
     const save = async (): Promise<void> => {
         form.moment.check();
-        if (!form.value) return;
-        setSaving(true);
-        if (!(await write(charts.save({ ...form.value, id }), open))) setSaving(false);
+        const typed = form.value;
+        if (typed) await once(() => write(charts.save({ ...typed, id }), open));
     };
     return (
         <Screen
             title={t(stored ? 'chart.edit' : 'editor.new')}
             help={t('editor.help', { returnObjects: true })}
-            footer={
-                <SaveFooter refusal={submitted && !form.value ? refusal : undefined} saving={saving} onSave={save} />
-            }
+            footer={<SaveFooter refusal={submitted && !form.value ? refusal : undefined} saving={busy} onSave={save} />}
         >
             {KINDS.includes(form.kind) && (
                 <Choice

@@ -3,12 +3,14 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MomentFields } from '@/components/form/MomentFields';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { useDiscardGuard } from '@/components/form/use-discard-guard';
 import { useMomentFields } from '@/components/form/use-moment-fields';
 import { DeadEnd } from '@/components/shell/DeadEnd';
-import { Button, Dialog, Field, IconButton, Screen, Text } from '@/components/ui';
+import { Dialog, Field, IconButton, Screen } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useStored, useStores } from '@/contexts/stores';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { countText } from '@/i18n/format';
 import type { Chart, LifeEvent } from '@/records/chart';
@@ -37,7 +39,7 @@ function EventForm({ chart, stored }: { chart: Chart; stored?: LifeEvent }): Rea
     const [note, setNote] = useState(stored?.note ?? '');
     const moment = useMomentFields(stored, stored?.place ?? placeOfChart(chart));
     const guard = useDiscardGuard(moment.edited || title !== (stored?.title ?? '') || note !== (stored?.note ?? ''));
-    const [writing, setWriting] = useState(false);
+    const { busy, once } = useTapGuard();
     const [deleting, setDeleting] = useState(false);
 
     const errorOf = (typed: string, limits: Bounds): string | undefined => {
@@ -51,13 +53,15 @@ function EventForm({ chart, stored }: { chart: Chart; stored?: LifeEvent }): Rea
     };
     const titleError = errorOf(title, LIMITS.eventTitle);
     const noteError = errorOf(note, LIMITS.note);
+    const refused = moment.submitted && (titleError || noteError || !moment.value);
 
-    const finish = async (change: Promise<unknown>): Promise<void> => {
-        setDeleting(false);
-        setWriting(true);
-        if (!(await write(change))) return setWriting(false);
+    const leave = (): void => {
         guard.release();
         router.back();
+    };
+    const remove = (): void => {
+        setDeleting(false);
+        void once(() => write(events.remove(id), leave));
     };
     const save = (): void => {
         const typed = moment.check();
@@ -66,9 +70,8 @@ function EventForm({ chart, stored }: { chart: Chart; stored?: LifeEvent }): Rea
         const atChart =
             name === chart.placeName && lat === chart.lat && lon === chart.lon && timeZone === chart.timeZone;
         const words = { title: title.trim(), note: note.trim() || undefined };
-        void finish(
-            events.save({ ...typed, ...words, id, chartId: chart.id, place: atChart ? undefined : typed.place }),
-        );
+        const event = { ...typed, ...words, id, chartId: chart.id, place: atChart ? undefined : typed.place };
+        void once(() => write(events.save(event), leave));
     };
     return (
         <Screen
@@ -80,16 +83,7 @@ function EventForm({ chart, stored }: { chart: Chart; stored?: LifeEvent }): Rea
                     <IconButton icon="trash-2" label={t('events.delete.label')} onPress={() => setDeleting(true)} />
                 )
             }
-            footer={
-                <>
-                    {moment.submitted && !!(titleError || noteError || !moment.value) && (
-                        <Text role="alert" variant="small" tone="error" centred>
-                            {t('form.incomplete')}
-                        </Text>
-                    )}
-                    <Button label={t('common.save')} onPress={save} disabled={writing} />
-                </>
-            }
+            footer={<SaveFooter refusal={refused ? t('form.incomplete') : undefined} saving={busy} onSave={save} />}
         >
             <Field
                 label={t('events.title')}
@@ -104,7 +98,7 @@ function EventForm({ chart, stored }: { chart: Chart; stored?: LifeEvent }): Rea
                     title={t('events.delete.title', { title: stored?.title })}
                     text={t('events.delete.text')}
                     confirmLabel={t('common.delete')}
-                    onConfirm={() => finish(events.remove(id))}
+                    onConfirm={remove}
                     onCancel={() => setDeleting(false)}
                     danger
                 />

@@ -8,6 +8,7 @@ import { useDiscardGuard } from '@/components/form/use-discard-guard';
 import { Card, Choice, Column, Field, Screen, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useStores } from '@/contexts/stores';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { GROUP_MODES, type Chart } from '@/records/chart';
 import { canJoinGroup, choicesOf, groupChart, jointName, NEW_GROUP, type GroupChoices } from '@/records/group-chart';
@@ -24,7 +25,8 @@ export function GroupForm({ group }: { group?: Chart }): ReactNode {
     const [id] = useState(() => group?.id ?? newId());
     const [opening] = useState(() => (group ? choicesOf(group, membersOf(group)) : NEW_GROUP));
     const [choices, setChoices] = useState(opening);
-    const [stage, setStage] = useState<'editing' | 'refused' | 'saving'>('editing');
+    const [refused, setRefused] = useState(false);
+    const { busy, once } = useTapGuard();
     const guard = useDiscardGuard(JSON.stringify(choices) !== JSON.stringify(opening));
     const change = (changes: Partial<GroupChoices>): void => setChoices({ ...choices, ...changes });
     const members = membersOf(choices);
@@ -35,9 +37,8 @@ export function GroupForm({ group }: { group?: Chart }): ReactNode {
         showSaved(id);
     };
     const save = async (): Promise<void> => {
-        if (tooFew) return setStage('refused');
-        setStage('saving');
-        if (!(await write(charts.save({ ...groupChart(choices, members), id }), open))) setStage('editing');
+        setRefused(tooFew);
+        if (!tooFew) await once(() => write(charts.save({ ...groupChart(choices, members), id }), open));
     };
     return (
         <Screen
@@ -45,8 +46,8 @@ export function GroupForm({ group }: { group?: Chart }): ReactNode {
             help={t('groups.help', { returnObjects: true })}
             footer={
                 <SaveFooter
-                    refusal={stage === 'refused' && tooFew ? t('groups.tooFew', LIMITS.groupMembers) : undefined}
-                    saving={stage === 'saving'}
+                    refusal={refused && tooFew ? t('groups.tooFew', LIMITS.groupMembers) : undefined}
+                    saving={busy}
                     onSave={save}
                 />
             }

@@ -1,9 +1,10 @@
 /** Saved setups: load one, save the present one, rename or delete. */
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Chip, ChipRow, Column, Dialog, Field, IconButton, Inline, Text } from '@/components/ui';
 import { useStored, useStores } from '@/contexts/stores';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { foldText } from '@/records/fold-text';
 import type { QuizPreset } from '@/records/learning';
@@ -112,22 +113,24 @@ function NameDialog({ draft, onSaved, onCancel }: NameDialogProps): ReactNode {
     const { quizPresets } = useStores();
     const [typed, setTyped] = useState(draft.name ?? '');
     const [error, setError] = useState<string>();
-    const saving = useRef(false);
+    const { once } = useTapGuard();
 
-    const save = (): void => {
-        if (saving.current) return;
+    const refuse = (reason: string): false => {
+        setError(reason);
+        return false;
+    };
+    const store = async (): Promise<boolean> => {
         const name = typed.trim();
         const taken = quizPresets
             .all()
             .some((other) => other.id !== draft.id && foldText(other.name) === foldText(name));
-        if (!name || taken) return setError(t(taken ? 'quiz.presets.nameTaken' : 'quiz.presets.nameMissing'));
-        saving.current = true;
+        if (!name || taken) return refuse(t(taken ? 'quiz.presets.nameTaken' : 'quiz.presets.nameMissing'));
         // A toast would be hidden behind the dialog.
-        quizPresets.save({ ...draft, name }).then(onSaved, () => {
-            saving.current = false;
-            setError(t('common.saveFailed'));
-        });
+        const saved = await quizPresets.save({ ...draft, name }).catch(() => refuse(t('common.saveFailed')));
+        if (saved) onSaved(saved);
+        return !!saved;
     };
+    const save = (): Promise<void> => once(store);
     return (
         <Dialog
             title={t(draft.id ? 'quiz.presets.rename' : 'quiz.presets.save')}

@@ -10,6 +10,7 @@ import { Button, Heading, List, Screen } from '@/components/ui';
 import { useStores } from '@/contexts/stores';
 import { useToast } from '@/contexts/toast';
 import { WIDEST_SHIFT_SECONDS } from '@/hamburg/rectification';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { jdUtOf, type Chart, type LifeEvent } from '@/records/chart';
 import { movedChart } from '@/records/moment-chart';
@@ -24,7 +25,7 @@ export function Rectifier({ chart, events }: { chart: Chart; events: LifeEvent[]
     const write = useWrite();
     const toast = useToast();
     const [{ shiftSeconds, tried }, setTrial] = useState({ shiftSeconds: 0, tried: chart });
-    const [saving, setSaving] = useState(false);
+    const { busy, once } = useTapGuard();
 
     const tryShift = (wantedSeconds: number): void => {
         const seconds = Math.max(-WIDEST_SHIFT_SECONDS, Math.min(WIDEST_SHIFT_SECONDS, wantedSeconds));
@@ -32,21 +33,23 @@ export function Rectifier({ chart, events }: { chart: Chart; events: LifeEvent[]
         if (moved) setTrial({ shiftSeconds: seconds, tried: moved });
         else toast(t('common.outOfRange'), 'error');
     };
-    const save = async (): Promise<void> => {
-        setSaving(true);
+    const saveCopy = (): Promise<boolean> => {
         const copy = { ...tried, name: copyName(t, chart.name, 'rectification.copyName') };
-        const saved = await write(charts.duplicate(chart.id, copy, true), ({ id }) => {
+        return write(charts.duplicate(chart.id, copy, true), ({ id }) => {
             toast(t('rectification.saved'));
             router.replace(chartHref(id));
         });
-        setSaving(saved);
     };
     return (
         <Screen
             title={t('rectification.title')}
             subtitle={chart.name}
             help={t('rectification.help', { returnObjects: true })}
-            footer={shiftSeconds !== 0 && <Button label={t('rectification.save')} onPress={save} disabled={saving} />}
+            footer={
+                shiftSeconds !== 0 && (
+                    <Button label={t('rectification.save')} onPress={() => once(saveCopy)} disabled={busy} />
+                )
+            }
             scroll={false}
             plain
         >

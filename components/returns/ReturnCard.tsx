@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSupportedDate } from '@/astronomy/calendar';
 import { chartHref } from '@/components/chart/chart-links';
@@ -8,6 +8,7 @@ import { useStored, useStores } from '@/contexts/stores';
 import { useToast } from '@/contexts/toast';
 import type { Luminary } from '@/hamburg/returns';
 import { trackOf, type CastPoint } from '@/hamburg/tracks';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { dateText, exactTimeText, longitudeText, pointName } from '@/i18n/format';
 import { jdUtOf, type Chart } from '@/records/chart';
@@ -27,19 +28,19 @@ export function ReturnCard({ chart, body, first }: ReturnCardProps): ReactNode {
     const { charts } = useStores();
     const write = useWrite();
     const toast = useToast();
-    const [saving, setSaving] = useState(false);
+    const { busy, oneAtATime } = useTapGuard();
     const saved = useStored((stores) => stores.charts.all()).find((other) => isSameReturn(other, chart));
     const date = dateText(t, chart.datetimeLocal);
     const keys: CastPoint[] = chart.timeUnknown ? [body] : [body, 'midheaven', 'ascendant'];
 
-    const open = async (): Promise<void> => {
-        if (saved) return router.navigate(chartHref(saved.id));
-        setSaving(true);
-        await write(charts.save({ ...chart, id: undefined }), ({ id }) => {
+    const saveAndOpen = (): Promise<boolean> =>
+        write(charts.save({ ...chart, id: undefined }), ({ id }) => {
             toast(t('chart.saved'));
             router.navigate(chartHref(id));
         });
-        setSaving(false);
+    const open = (): void => {
+        if (saved) router.navigate(chartHref(saved.id));
+        else void oneAtATime(saveAndOpen);
     };
     if (!isSupportedDate(chart.datetimeLocal)) {
         return <Notice kind="error" text={`${t('common.outOfRange')}. ${t('returns.fallsOn', { date })}`} />;
@@ -66,7 +67,7 @@ export function ReturnCard({ chart, body, first }: ReturnCardProps): ReactNode {
             <Button
                 kind={first ? 'main' : 'second'}
                 label={t(saved ? 'returns.openSaved' : 'returns.saveAndOpen')}
-                disabled={saving}
+                disabled={busy}
                 onPress={open}
             />
         </Card>
