@@ -19,7 +19,7 @@ interface ShelfIndexProps {
     onExample: (text: string) => void;
 }
 
-/** The dictionary's table of contents, under some searches to try. */
+/** The dictionary's table of contents, under some searches to try and the way to the search of the sky. */
 export function ShelfIndex({ dictionary, ownCount, onExample }: ShelfIndexProps): ReactNode {
     const { t } = useTranslation();
     const router = useRouter();
@@ -32,6 +32,14 @@ export function ShelfIndex({ dictionary, ownCount, onExample }: ShelfIndexProps)
                     <Chip key={example} role="button" label={example} onPress={() => onExample(example)} />
                 ))}
             </ChipRow>
+            <Card>
+                <LinkRow
+                    icon="search"
+                    label={t('advancedSearch.title')}
+                    detail={t('advancedSearch.toolDetail')}
+                    onPress={() => router.navigate('/advanced-search')}
+                />
+            </Card>
             {SECTIONS.map(({ name, shelves }) => (
                 <Card key={name} label={t(`dictionary.section.${name}`)}>
                     {shelves.map((shelf) => (

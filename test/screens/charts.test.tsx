@@ -4,11 +4,8 @@ import { castPositions } from '@/hamburg/cast';
 import { jdUtOf } from '@/records/chart';
 import { openSettings } from '@/services/storage/settings-store';
 import { openApp, SAMPLE_CHART } from './open-app';
+import { press } from './press';
 
-const press = async (label) => {
-    const control = await screen.findByLabelText(label);
-    await act(async () => fireEvent.press(control));
-};
 const type = async (label, text) => {
     const box = await screen.findByLabelText(label);
     await act(async () => fireEvent.changeText(box, text));

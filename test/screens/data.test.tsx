@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -6,13 +6,9 @@ import { handOver, pickFile } from '@/services/files';
 import FULL_BACKUP from '../fixtures/format-1.json';
 import { sampleAaf } from '../sample-aaf';
 import { openApp } from './open-app';
+import { pressButton } from './press';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-async function press(name) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => void fireEvent.press(button));
-}
 
 let sent;
 beforeEach(() => {
@@ -29,13 +25,13 @@ function offerFile(text) {
 
 test('a backup is handed to the share sheet, and another is restored', async () => {
     const { reopen } = await openApp('/backup');
-    await press('Make a backup');
+    await pressButton('Make a backup');
     expect(screen.getByRole('button', { name: 'Preparing the file…' })).toBeDisabled();
     await waitFor(() => expect(JSON.parse(sent.text).records.charts).toMatchObject([{ name: 'Sample' }]));
 
     offerFile(JSON.stringify(FULL_BACKUP));
-    await press('Choose a backup');
-    await press('Restore');
+    await pressButton('Choose a backup');
+    await pressButton('Restore');
     await screen.findByText('La sauvegarde est restaurée.');
     expect((await reopen()).charts.all()).toHaveLength(7);
 });
@@ -43,22 +39,22 @@ test('a backup is handed to the share sheet, and another is restored', async () 
 test('an import that fails keeps its preview, and can be tried again', async () => {
     const { connection, reopen } = await openApp('/import');
     offerFile(sampleAaf(3));
-    await press('Choose a file');
+    await pressButton('Choose a file');
     connection.failWhen = (sql) => sql.startsWith('INSERT INTO notes');
-    await press('Import 3 charts');
+    await pressButton('Import 3 charts');
     await screen.findByText(/could not be saved/);
     connection.failWhen = () => false;
-    await press('Import 3 charts');
+    await pressButton('Import 3 charts');
     await screen.findByText('3 charts imported');
     expect((await reopen()).charts.all()).toHaveLength(4);
 });
 
 test('a reading is shared, and a share sheet that fails is reported', async () => {
     await openApp('/share/sample');
-    await press('Share the reading');
+    await pressButton('Share the reading');
     await waitFor(() => expect(sent.text).toContain('<h1>Sample</h1>'));
     shareAsync.mockRejectedValue(new Error('No sheet'));
-    await press('Share the dial');
+    await pressButton('Share the dial');
     await screen.findByText(/could not be made/);
 });
 

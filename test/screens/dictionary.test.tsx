@@ -8,17 +8,19 @@ import { openStores } from '@/services/storage/stores';
 import { ringOf } from '@/test/hamburg/fixtures';
 import { openMemoryConnection } from '@/test/stand-ins/database';
 import { openApp } from './open-app';
-
-async function press(name) {
-    const control = await screen.findByLabelText(name);
-    await act(async () => fireEvent.press(control));
-}
+import { failThenDoubleTapSave, press } from './press';
 
 test('a formula is searched for, and its entry opened', async () => {
     await openApp('/search');
     fireEvent.changeText(await screen.findByLabelText('Search the dictionary'), 'Mars en maison 5');
     await press(/^Mars in house 5,/);
     expect(await screen.findByLabelText('Write your own')).toBeOnTheScreen();
+});
+
+test('the index leads to the advanced search', async () => {
+    await openApp('/search');
+    await press('Advanced search');
+    expect(await screen.findByLabelText('At the degree of')).toBeOnTheScreen();
 });
 
 test('a shelf is narrowed by its factor', async () => {
@@ -31,13 +33,7 @@ test('an own text outlives a failed save, and a double tap stores it once', asyn
     const { connection, reopen } = await openApp('/entry?type=point&entry=sun');
     await press('Write your own');
     fireEvent.changeText(await screen.findByLabelText('Your text'), ' The hearth. ');
-    connection.failWhen = (sql) => sql.startsWith('INSERT');
-    await press('Save');
-    await screen.findByText(/could not be saved/);
-    connection.failWhen = () => false;
-    const save = screen.getByLabelText('Save');
-    fireEvent.press(save);
-    fireEvent.press(save);
+    await failThenDoubleTapSave(connection);
     await screen.findByLabelText('Edit your text: Sun');
     expect((await reopen()).interpretations.all()).toMatchObject([
         { targetType: 'point', targetKey: 'sun', lang: 'en', body: 'The hearth.' },

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as hits from '@/hamburg/hits';
 import { openApp, SAMPLE_CHART } from './open-app';
+import { failThenDoubleTapSave, press } from './press';
 
 const WEDDING = {
     chartId: 'sample',
@@ -13,10 +14,6 @@ const WEDDING = {
 const withWedding = async (stores) => {
     await stores.charts.save(SAMPLE_CHART);
     await stores.events.save(WEDDING);
-};
-const press = async (label) => {
-    const control = await screen.findByLabelText(label);
-    await act(async () => fireEvent.press(control));
 };
 
 afterEach(() => jest.restoreAllMocks());
@@ -62,13 +59,7 @@ test('an event that cannot be saved stays in its form, and a double tap then sav
     fireEvent.changeText(screen.getByLabelText('Date'), '2012-03-01');
     fireEvent.changeText(screen.getByLabelText('Time'), '9:15');
     fireEvent.changeText(screen.getByLabelText('UTC offset'), '+1');
-    connection.failWhen = (sql) => sql.startsWith('INSERT');
-    await press('Save');
-    await screen.findByText(/could not be saved/);
-    connection.failWhen = () => false;
-    const save = screen.getByLabelText('Save');
-    fireEvent.press(save);
-    fireEvent.press(save);
+    await failThenDoubleTapSave(connection);
     await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
     expect((await reopen()).events.all()).toMatchObject([{ title: 'Move', utcOffsetMinutes: 60 }]);
 });

@@ -1,33 +1,29 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openApp, SAMPLE_CHART } from './open-app';
-
-async function press(role, name) {
-    const control = await screen.findByRole(role, { name });
-    await act(async () => fireEvent.press(control));
-}
+import { pressRole } from './press';
 
 async function saveBirths({ charts }) {
     for (const name of ['Alpha', 'Beta', 'Gamma']) await charts.save({ ...SAMPLE_CHART, id: name, name });
 }
 
 async function savedGroups({ reopen }) {
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await screen.findByLabelText('Pointer');
     return (await reopen()).charts.all().filter(({ kind }) => kind === 'group');
 }
 
 test('a new overlay outlives a failed save, and keeps the order in which its members were chosen', async () => {
     const app = await openApp('/group', saveBirths);
-    await press('radio', 'Overlay');
-    for (const name of ['Gamma', 'Alpha', 'Beta']) await press('checkbox', name);
+    await pressRole('radio', 'Overlay');
+    for (const name of ['Gamma', 'Alpha', 'Beta']) await pressRole('checkbox', name);
     app.connection.failWhen = (sql) => sql.startsWith('INSERT');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await screen.findByText(/could not be saved/);
     app.connection.failWhen = undefined;
     expect(await savedGroups(app)).toMatchObject([
         { name: 'Gamma & Alpha & Beta', groupMode: 'overlay', memberIds: ['Gamma', 'Alpha', 'Beta'] },
     ]);
-    await press('checkbox', '2 · Alpha');
+    await pressRole('checkbox', '2 · Alpha');
     expect(screen.getByRole('checkbox', { name: '2 · Alpha' })).not.toBeChecked();
 });
 
@@ -48,7 +44,7 @@ test.each([
         });
         await stores.charts.remove('Beta');
     });
-    await press('button', 'Repair the group');
-    await press('checkbox', 'Gamma');
+    await pressRole('button', 'Repair the group');
+    await pressRole('checkbox', 'Gamma');
     expect(await savedGroups(app)).toMatchObject([{ id: 'pair', name: repairedName, memberIds: ['Alpha', 'Gamma'] }]);
 });

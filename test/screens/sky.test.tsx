@@ -1,10 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { openApp, SAMPLE_CHART } from './open-app';
-
-async function press(role, name) {
-    fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressRole } from './press';
 
 test('Today is cast again when the app comes forward', async () => {
     let nowMs = Date.parse('2025-07-01T12:00:00Z');
@@ -19,10 +16,10 @@ test('a return that cannot be stored is reported, and can be asked for again', a
     const { connection, reopen } = await openApp('/returns/sample');
     await screen.findByText('15 June 2025');
     connection.failWhen = (sql) => sql.startsWith('INSERT');
-    await press('button', 'Save and open');
+    await pressRole('button', 'Save and open');
     await screen.findByText(/could not be saved/);
     connection.failWhen = undefined;
-    await press('button', 'Save and open');
+    await pressRole('button', 'Save and open');
     await screen.findByText('Chart saved');
     const returns = (await reopen()).charts.all().filter(({ kind }) => kind === 'return');
     expect(returns).toMatchObject([{ parentChartId: 'sample', houseSystem: 'placidus' }]);
@@ -35,19 +32,19 @@ test('a custom chart has no returns', async () => {
 
 test('the ingresses follow the year', async () => {
     await openApp('/ingresses');
-    await press('button', 'Next year');
+    await pressRole('button', 'Next year');
     expect(await screen.findByText('21 December 2026')).toBeOnTheScreen();
 });
 
 test('the list narrows to eclipses', async () => {
     await openApp('/eclipses?chart=sample');
-    await press('radio', 'Eclipses');
+    await pressRole('radio', 'Eclipses');
     expect(await screen.findByText('Annular solar eclipse')).toBeOnTheScreen();
     expect(screen.queryByText('Full moon')).toBeNull();
 });
 
 test('the ephemeris steps by month', async () => {
     await openApp('/ephemeris');
-    await press('tab', 'Month');
+    await pressRole('tab', 'Month');
     await waitFor(() => expect(screen.getByText('1 Sep 2025')).toBeOnTheScreen());
 });
