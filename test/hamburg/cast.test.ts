@@ -9,14 +9,18 @@ import { isSmallBody, POINTS } from '@/hamburg/points';
 import { progressedPositions } from '@/hamburg/progressions';
 import { ARC_FACTORS, directedPositions, solarArcDeg } from '@/hamburg/solar-arc';
 import { isAngle, trackOf } from '@/hamburg/tracks';
+import { unbiasedBetween } from '@/test/astronomy/arbitraries';
 import { expectAngles, lonsOf, momentAt, SEEDED, turnOf } from './fixtures';
 
 const BIRTH = momentAt('1990-06-15T12:30');
 const UNTIMED = { ...BIRTH, timeUnknown: true };
 const AT_35 = momentAt('2025-06-15T12:30').jdUt;
 
-const between = (min, max) => fc.noBias(fc.nat(1e9)).map((share) => min + ((max - min) * share) / 1e9);
-const moments = fc.record({ jdUt: between(2378497, 2524900), lat: between(-80, 80), lon: between(-180, 180) });
+const moments = fc.record({
+    jdUt: unbiasedBetween(2378497, 2524900),
+    lat: unbiasedBetween(-80, 80),
+    lon: unbiasedBetween(-180, 180),
+});
 const systems = fc.constantFrom(...HOUSE_SYSTEMS);
 
 describe('a cast chart', () => {

@@ -62,6 +62,16 @@ test('the South Node and angles that only repeat stay out', () => {
     expect(expectedByChance(index, 'midpoint', southNode)).toBe(0);
 });
 
+test('an advanced angle that stands on the directed one takes no part in patterns', () => {
+    const natal = ringOf({ sun: 130.5, midheaven: 10, advancedMeridian: 40 });
+    const aspectsWith = (ring) =>
+        findAspects(indexDial([...natal, ...ring], NINETY)).map(({ points }) => points.map(({ id }) => id).sort());
+    const advancedToSun = ['natal:advancedMeridian', 'natal:sun'];
+    expect(aspectsWith(ringOf({ midheaven: 40 }, 'directed'))).toEqual([['directed:midheaven', 'natal:sun']]);
+    expect(aspectsWith(ringOf({ midheaven: 25 }, 'directed'))).toEqual([advancedToSun]);
+    expect(aspectsWith(ringOf({ midheaven: 40 }, 'transit'))).toContainEqual(advancedToSun);
+});
+
 test('a Vernal Point that rings share counts once, but a directed one is a point of its own', () => {
     const rings = [
         ringOf({ vernalPoint: 0 }, 'transit'),

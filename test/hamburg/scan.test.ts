@@ -7,8 +7,8 @@ import { courseOf } from '@/hamburg/courses';
 import { scanCrossings } from '@/hamburg/scan';
 import { finish } from '@/hamburg/task';
 import { positionAt } from '@/hamburg/tracks';
+import { PARIS } from './fixtures';
 
-const PARIS = { lat: 48.85, lon: 2.35 };
 const degrees = fc.integer({ min: 0, max: 359_999 }).map((value) => value / 1000);
 
 test('finds the crossings that hourly steps find, in order and exactly', () => {

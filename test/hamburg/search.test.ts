@@ -10,6 +10,7 @@ import { isSmallBody, POINTS } from '@/hamburg/points';
 import { searchPasses } from '@/hamburg/search';
 import { finish } from '@/hamburg/task';
 import { positionAt, trackOf } from '@/hamburg/tracks';
+import { unbiasedBetween } from '@/test/astronomy/arbitraries';
 
 const SECOND = 1 / 86_400;
 const MINUTE = 60 * SECOND;
@@ -60,31 +61,30 @@ function expectAgreement(condition, sky, span) {
     return items;
 }
 
-const between = (low, high) => fc.noBias(fc.nat(1e6)).map((step) => low + ((high - low) * step) / 1e6);
 const anyKey = fc.constantFrom(...POINTS.filter((key) => !isSmallBody(key)));
 
 test.each([
-    ['at any latitude', between(-90, 90), anyKey],
-    ['in the tropics, where the Vertex jumps', between(-23.5, 23.5), fc.constant('vertex')],
-    ['in the Arctic, where the Ascendant jumps', between(66, 90), fc.constant('ascendant')],
-    ['in the Antarctic', between(-90, -66), fc.constant('ascendant')],
+    ['at any latitude', unbiasedBetween(-90, 90), anyKey],
+    ['in the tropics, where the Vertex jumps', unbiasedBetween(-23.5, 23.5), fc.constant('vertex')],
+    ['in the Arctic, where the Ascendant jumps', unbiasedBetween(66, 90), fc.constant('ascendant')],
+    ['in the Antarctic', unbiasedBetween(-90, -66), fc.constant('ascendant')],
     [
         'on the special parallels',
         fc.constantFrom(0, 23.44, -23.44, 66.56, -66.56, 90, -90),
         fc.constantFrom('ascendant', 'vertex'),
     ],
 ])('agrees with a scan of every minute %s', (_, latitude, firstKey) => {
-    const place = fc.record({ lat: latitude, lon: between(-180, 180) });
+    const place = fc.record({ lat: latitude, lon: unbiasedBetween(-180, 180) });
     const term = fc.record({
         key: fc.noBias(anyKey),
-        heldDeg: fc.oneof(fc.constant(undefined), fc.constant(undefined), between(0, 360)),
+        heldDeg: fc.oneof(fc.constant(undefined), fc.constant(undefined), unbiasedBetween(0, 360)),
     });
     const search = fc.record({
         key: fc.noBias(firstKey),
         others: fc.oneof(fc.constant([]), fc.tuple(term, term, term)),
-        targetDeg: between(0, 360),
+        targetDeg: unbiasedBetween(0, 360),
         dial: fc.constantFrom(360, ...DIALS),
-        orbShare: between(-3, -0.31).map((power) => 10 ** power),
+        orbShare: unbiasedBetween(-3, -0.31).map((power) => 10 ** power),
         place,
         options: fc.record({
             trueNode: fc.boolean(),
@@ -92,7 +92,7 @@ test.each([
             localPlace: place,
             asOfJdUt: fc.constant(2461000),
         }),
-        fromJdUt: between(2378500, 2524500),
+        fromJdUt: unbiasedBetween(2378500, 2524500),
     });
     let passes = 0;
     const property = fc.property(search, ({ key, others, targetDeg, dial, orbShare, fromJdUt, ...sky }) => {

@@ -2,7 +2,7 @@
 import loadSqlite from 'sql.js';
 import type { Connection, SqlValue } from '@/services/storage/connection';
 
-export interface MemoryConnection extends Connection {
+interface MemoryConnection extends Connection {
     /** Statements for which this says true fail without running. */
     failWhen?: (sql: string) => boolean;
     /** The database as a file. Taking it turns foreign keys off until the stores are opened again. */

@@ -2,7 +2,7 @@
 import type { OrbitSource } from '@/services/orbit-source';
 import published from '@/test/reference/small-body-elements.json';
 
-export interface OrbitSourceStandIn extends OrbitSource {
+interface OrbitSourceStandIn extends OrbitSource {
     /** Can be changed at any time. */
     mode: 'answer' | 'fail';
 }

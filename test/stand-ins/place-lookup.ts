@@ -12,7 +12,7 @@ const PLACES: FoundPlace[] = [
     { name: 'Pic du Midi, France', lat: 42.9369, lon: 0.1411, utcOffsetMinutes: 60 },
 ];
 
-export interface PlaceLookupStandIn extends PlaceLookup {
+interface PlaceLookupStandIn extends PlaceLookup {
     /** Can be changed at any time. */
     mode: 'answer' | 'time-out' | 'fail';
 }
