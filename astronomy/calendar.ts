@@ -59,3 +59,6 @@ export function addMonths(isoDate: string, months: number): string {
 export function addDays(isoDate: string, days: number): string {
     return clockFromJdUt(jdUtFromClock(`${isoDate.slice(0, 10)}T00:00:00`) + days).slice(0, 10) + isoDate.slice(10);
 }
+
+/** A month, a day, or a part of a time or an angle, with its leading zero. */
+export const twoDigits = (value: number | string): string => String(value).padStart(2, '0');

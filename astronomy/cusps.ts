@@ -9,7 +9,7 @@ import { findRoot } from './roots';
 const HIGH_LATITUDE_DEG = 66;
 const CUSP_TOLERANCE_DEG = 1e-9;
 
-export interface Houses {
+interface Houses {
     /** The system that was used, which at a high latitude may not be the one asked for. */
     system: HouseSystem;
     /** Cusps 1 to 12. */
@@ -50,7 +50,7 @@ const CUSP_RULES: Record<HouseSystem, CuspRule> = {
 const dividesQuadrants = (system: HouseSystem): boolean => system === 'placidus' || system === 'koch';
 
 /** Placidus and Koch give way to Equal from 66° north or south. */
-export function houseSystemAt(wanted: HouseSystem, latDeg: number): HouseSystem {
+function houseSystemAt(wanted: HouseSystem, latDeg: number): HouseSystem {
     return dividesQuadrants(wanted) && Math.abs(latDeg) >= HIGH_LATITUDE_DEG ? 'equal' : wanted;
 }
 

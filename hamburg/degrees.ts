@@ -1,5 +1,6 @@
 /** Signs, and angles written in degrees, minutes and seconds. */
 import { wrapDeg } from '@/astronomy/angles';
+import { twoDigits } from '@/astronomy/calendar';
 
 export const SIGNS = [
     'aries',
@@ -20,8 +21,6 @@ export type Sign = (typeof SIGNS)[number];
 export type Precision = 'minute' | 'second';
 
 const UNITS_PER_DEG = { minute: 60, second: 3600 };
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 function write(units: number, precision: Precision): string {
     if (precision === 'second') return `${write(Math.floor(units / 60), 'minute')}${twoDigits(units % 60)}″`;

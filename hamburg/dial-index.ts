@@ -8,7 +8,7 @@ import { NATAL_RING, RANK_OF, type DialPoint, type PointKey } from './points';
 import { DIRECTED_RING } from './solar-arc';
 import { sortCircle, type SortedCircle } from './sorted-circle';
 
-export interface Reading {
+interface Reading {
     dial: Dial;
     /** The orb in force on this dial: the chart's orb times `orbScale`. */
     orbDeg: number;

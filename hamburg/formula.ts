@@ -23,7 +23,7 @@ export interface Formula {
     terms: Term[];
 }
 
-export interface SensitivePoint {
+interface SensitivePoint {
     lonDeg: number;
     /** The formula's terms, as they stand on the dial. */
     points: DialPoint[];

@@ -6,7 +6,7 @@ export const PERSONAL_POINTS = ['midheaven', 'vernalPoint', 'sun', 'ascendant', 
 export const FACTORS = [...PERSONAL_POINTS, ...PLANETS, ...TRANS_NEPTUNIANS] as const;
 export type Factor = (typeof FACTORS)[number];
 
-export const CALCULATED_POINTS = [
+const CALCULATED_POINTS = [
     'localMeridian',
     'advancedMeridian',
     'localAscendant',

@@ -23,7 +23,7 @@ const KEYS = [...ANGLES, ...FACTORS.filter((key) => !isAngle(key))];
 /** Each angle with every factor after it in `KEYS`. */
 const PAIRS = ANGLES.flatMap((_, angle) => KEYS.map((_key, other) => ({ angle, other })).slice(angle + 1));
 
-export interface AngleContact {
+interface AngleContact {
     directed: Factor;
     natal: Factor;
     /** Positive once the directed point has passed. */

@@ -17,7 +17,7 @@ const TOLERANCE_DAYS = 0.1 / SECONDS_PER_DAY;
 
 const CARDINAL_SIGNS = ['aries', 'cancer', 'libra', 'capricorn'] as const;
 
-export interface Ingress {
+interface Ingress {
     sign: (typeof CARDINAL_SIGNS)[number];
     jdUt: number;
 }

@@ -16,7 +16,7 @@ export interface Span {
     toJdUt: number;
 }
 
-export interface Crossing {
+interface Crossing {
     jdUt: number;
     /** The target's place in the list that was given. */
     target: number;

@@ -2,7 +2,7 @@
 import type { OrbitalElements } from '@/astronomy/bodies';
 import { decimal, identifier, instant, shape } from './rules';
 
-export interface CachedOrbit {
+interface CachedOrbit {
     designation: string;
     elements: OrbitalElements;
     fetchedAt: string;

@@ -2,7 +2,7 @@
 
 export const FILE_LIMITS = { bytes: 50_000_000, charts: 50_000 } as const;
 
-export type FileProblem = 'tooLarge' | 'tooManyCharts' | 'empty' | 'foreign' | 'cutOff' | 'newerVersion' | 'invalid';
+type FileProblem = 'tooLarge' | 'tooManyCharts' | 'empty' | 'foreign' | 'cutOff' | 'newerVersion' | 'invalid';
 
 /** A file's bytes, or pasted text. */
 export type FileContent = Uint8Array | string;

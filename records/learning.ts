@@ -29,7 +29,7 @@ export interface QuizPreset {
     updatedAt: string;
 }
 
-export interface QuizResult {
+interface QuizResult {
     id: string;
     /** The preset may since have been deleted. */
     presetId?: string;
@@ -53,7 +53,7 @@ export interface ReviewCard {
     updatedAt: string;
 }
 
-export interface CompletedLesson {
+interface CompletedLesson {
     lessonKey: string;
     completedAt: string;
 }

@@ -10,7 +10,7 @@ const SECONDS_PER_UNIT = [3600, 60, 1];
 const PART = /^(\d+(?:[.,]\d*)?|[.,]\d+)(?: ?([°'":]) ?| |$)/;
 
 /** Tidy, unsigned text in degrees (or hours), minutes and seconds. Only the last part can have decimals. */
-export function readSexagesimal(text: string): Reading<number, 'over-59'> {
+function readSexagesimal(text: string): Reading<number, 'over-59'> {
     let rest = text.trim();
     let seconds = 0;
     let nextUnit = 0;

@@ -1,5 +1,5 @@
 /** Typed dates: `1990-06-15`, `15/06/1990`, `15.6.1990`, `1er mai 1990`, `June 15, 1990`, `19900615`. */
-import { daysInMonth, isSupportedDate } from '@/astronomy/calendar';
+import { daysInMonth, isSupportedDate, twoDigits } from '@/astronomy/calendar';
 import { accept, refuse, tidy, type Reading } from './reading';
 
 /** How the user's locale reads `03/04/1990`. */
@@ -8,7 +8,7 @@ export type DateOrder = 'day-first' | 'month-first' | 'unsettled';
 export type DateProblem = 'two-digit-year' | 'impossible-date' | 'year-out-of-range';
 
 /** An ISO date. When it is `ambiguous-date`, the form asks which of the two was meant. */
-export type DateReading =
+type DateReading =
     Reading<string, DateProblem> | { ok: false; problem: 'ambiguous-date'; dayFirst: string; monthFirst: string };
 
 /** Folded, and understood whatever the language of the app. */
@@ -61,7 +61,7 @@ function assemble(year: string, monthPart: string, day: string): Reading<string,
     if (year.length !== 4 || !isSupportedDate(year)) return refuse('year-out-of-range');
     const exists = month >= 1 && month <= 12 && Number(day) >= 1 && Number(day) <= daysInMonth(Number(year), month);
     if (!exists) return refuse('impossible-date');
-    return accept(`${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`);
+    return accept(`${year}-${twoDigits(month)}-${twoDigits(day)}`);
 }
 
 /** A date that can be read one way only is read that way, whatever the order. */

@@ -9,7 +9,7 @@ export const RING_CODES = { [NATAL_RING]: ['n', 'r'], directed: ['d'], progresse
 export type NamedRing = keyof typeof RING_CODES;
 
 /** What one language calls the points and, if it is to read them too, the rings. */
-export type Names = Partial<Record<PointKey | NamedRing, string>>;
+type Names = Partial<Record<PointKey | NamedRing, string>>;
 
 export interface TypedFormula {
     formula: Formula;

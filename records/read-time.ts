@@ -1,4 +1,5 @@
 /** Typed clock times: `14:30`, `14h30`, `14h`, `1430`, `14.30`, `2:30 pm`, `14:30:15`, `midi`. */
+import { twoDigits } from '@/astronomy/calendar';
 import { accept, refuse, tidy, type Reading } from './reading';
 
 export type TimeProblem = 'impossible-time';
@@ -36,5 +37,5 @@ export function readTime(text: string): Reading<string, TimeProblem> {
     if (!hours) return refuse('unreadable');
     const fields = [fullHour(Number(hours), typed), Number(minutes), Number(seconds)];
     if (!(fields[0] < 24 && fields[1] < 60 && fields[2] < 60)) return refuse('impossible-time');
-    return accept(fields.map((field) => String(field).padStart(2, '0')).join(':'));
+    return accept(fields.map(twoDigits).join(':'));
 }

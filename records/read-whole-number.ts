@@ -2,7 +2,7 @@
 import type { Bounds } from './limits';
 import { acceptWithin, refuse, splitSign, tidy, type Reading } from './reading';
 
-export type WholeNumberProblem = 'not-whole' | 'out-of-range';
+type WholeNumberProblem = 'not-whole' | 'out-of-range';
 
 /** Both ends of the range are allowed. `1,000` is one in French and a thousand in English, and so is refused. */
 export function readWholeNumber(text: string, bounds: Bounds): Reading<number, WholeNumberProblem> {

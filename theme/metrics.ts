@@ -39,7 +39,7 @@ export const size = {
 
 export const opacity = { pressed: 0.65, disabled: 0.45, faint: 0.5 } as const;
 
-export const durationMs = { quick: 200, normal: 300, slow: 500, toast: 4500 } as const;
+export const durationMs = { quick: 200, normal: 300, toast: 4500 } as const;
 
 /** The parts of a dial. Shares are of the glyph size, which shrinks when several rings must fit. */
 export const dialSize = {

@@ -1,6 +1,6 @@
 /** The round degrees and dates that graduate a graph. */
 import type { ParseKeys, TFunction } from 'i18next';
-import { addDays, addMonths, JULIAN_YEAR_DAYS } from '@/astronomy/calendar';
+import { addDays, addMonths, JULIAN_YEAR_DAYS, twoDigits } from '@/astronomy/calendar';
 import { formatOrb } from '@/hamburg/degrees';
 import type { Dial } from '@/hamburg/dials';
 import { shareOf, type Span } from '@/hamburg/scan';
@@ -37,7 +37,7 @@ const UNITS: Unit[] = [
         days: 1 / 24,
         steps: [3, 6, 12],
         clockOf: (start, step, steps) =>
-            `${addDays(start.slice(0, 10), Math.floor((step * steps) / 24))}T${String((step * steps) % 24).padStart(2, '0')}:00:00`,
+            `${addDays(start.slice(0, 10), Math.floor((step * steps) / 24))}T${twoDigits((step * steps) % 24)}:00:00`,
         write: (t, clock) => (clock.includes('T00') ? dayName(t, clock) : clock.slice(11, 16)),
     },
     { days: 1, steps: [1, 2, 3, 7, 14], clockOf: (start, step, steps) => addDays(start, step * steps), write: dayName },

@@ -10,7 +10,7 @@ import { readEclipticLongitude, type ZodiacProblem } from '@/records/read-zodiac
 import { accept, type Reading } from '@/records/reading';
 
 /** The Vernal Point is 0° by definition, and the South Node faces the North Node. */
-export const TYPED_POINTS: readonly PointKey[] = POINTS.filter((key) => key !== 'vernalPoint' && key !== 'southNode');
+const TYPED_POINTS: readonly PointKey[] = POINTS.filter((key) => key !== 'vernalPoint' && key !== 'southNode');
 
 export const SIGN_NAMES = Object.values(TRANSLATORS).map(({ t }) => SIGNS.map((sign) => t(`names.sign.${sign}`)));
 

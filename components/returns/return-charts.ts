@@ -1,4 +1,5 @@
 /** The returns of a chart, as charts ready to be saved. */
+import { twoDigits } from '@/astronomy/calendar';
 import { lunarReturnsJdUt, solarReturnJdUt, type Luminary } from '@/hamburg/returns';
 import { jdUtOf, type Chart } from '@/records/chart';
 import { monthsFrom, rangeJdUt } from '@/records/date-range';
@@ -16,7 +17,7 @@ interface ReturnRequest {
 
 function instantsOf(parent: Chart, { body, year, month, place }: ReturnRequest): number[] {
     if (body === 'sun') return [solarReturnJdUt(jdUtOf(parent), year - parseInt(parent.datetimeLocal, 10))];
-    const range = monthsFrom(`${year}-${String(month).padStart(2, '0')}-01`, 1);
+    const range = monthsFrom(`${year}-${twoDigits(month)}-01`, 1);
     return lunarReturnsJdUt(jdUtOf(parent), ...rangeJdUt(range, place));
 }
 

@@ -1,5 +1,5 @@
 /** The notations that the chart file formats share. Each reader gives undefined for what it cannot read. */
-import { daysInMonth } from '@/astronomy/calendar';
+import { daysInMonth, twoDigits } from '@/astronomy/calendar';
 import { readLatitude, readLongitude } from '../read-coordinates';
 import type { Reading } from '../reading';
 
@@ -7,8 +7,6 @@ const MINUTES_PER_DEGREE = 4;
 
 /** No clock has stood further from Greenwich than Manila's −15:56 (tzdata). */
 export const MAX_OFFSET_HOURS = 16;
-
-export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Control characters and runs of white space become one space. */
 export function oneLine(text: string): string {

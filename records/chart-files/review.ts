@@ -4,6 +4,7 @@ import { SECONDS_PER_DAY } from '@/astronomy/calendar';
 import { CHART_FIELDS, jdUtOf, type Chart, type ClockMoment } from '../chart';
 import { foldText } from '../fold-text';
 import { LIMITS } from '../limits';
+import { remembered } from '../remembered';
 import { clockTime, ephemerisDate, optional, problemsOf, text, type FieldProblemCode, type Rule } from '../rules';
 import type { ChartEntry, EntryFault, EntryFields, EntryProblem, FileRecord } from './entry';
 
@@ -56,16 +57,7 @@ function identityOf(birth: Birth): string {
     return [minute, Math.round(birth.lat), Math.round(birth.lon), ...words].join();
 }
 
-/** Kept by object, so that a correction does not work out every other record again. */
-function remembered<Subject extends object, T>(compute: (subject: Subject) => T): (subject: Subject) => T {
-    const known = new WeakMap<Subject, T>();
-    return (subject) => {
-        const value = known.get(subject) ?? compute(subject);
-        known.set(subject, value);
-        return value;
-    };
-}
-
+// Kept by object, so that a correction does not work out every other record again.
 const storedIdentityOf = remembered(identityOf);
 const examine = remembered((fields: EntryFields) => {
     const faults = faultsOf(fields);

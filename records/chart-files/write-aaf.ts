@@ -1,7 +1,8 @@
 /** Writes charts as AAF, with no byte-order mark and only the blocks that every reader accepts. */
+import { twoDigits } from '@/astronomy/calendar';
 import { isCastFromMoment, jdUtOf, type Chart } from '../chart';
 import { FIELD_COMMA, UNKNOWN } from './aaf-record';
-import { oneLine, twoDigits } from './notation';
+import { oneLine } from './notation';
 
 const field = (text: string): string => oneLine(text).replaceAll(',', FIELD_COMMA) || UNKNOWN;
 

@@ -3,7 +3,7 @@ import { LANGUAGES } from '@/records/settings';
 import { keyOf, plainWords, spellOut } from '@/services/atlas/keys';
 import type { SourcePlace, Sources } from './sources';
 
-export interface Division {
+interface Division {
     names: string;
     words: string;
 }

@@ -4,7 +4,7 @@ import type { Language } from '@/records/settings';
 import { FIRST_OTHER_SLOT, LANGUAGE_SLOTS, namesOf, numberAt, type AtlasAsset } from './format';
 import { keyOf, keysOfTyped, plainWords, spellOut } from './keys';
 
-export interface Hit {
+interface Hit {
     place: number;
     slot: number;
     /** The place's rank by population, plus penalties. The lowest comes first. */

@@ -1,7 +1,7 @@
 /** Why storage refused. Whatever the code, what was stored is as it was. */
 import { InvalidRecordError } from '@/records/rules';
 
-export type StorageProblem = 'unreadable' | 'newerVersion' | 'writeFailed' | 'notFound' | 'cancelled';
+type StorageProblem = 'unreadable' | 'newerVersion' | 'writeFailed' | 'notFound' | 'cancelled';
 
 export class StorageError extends Error {
     constructor(

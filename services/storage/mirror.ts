@@ -8,7 +8,7 @@ export interface TableReader<T> {
     ofChart(chartId: string): readonly T[];
 }
 
-export interface Mirror {
+interface Mirror {
     reader: TableReader<AnyRecord>;
     apply(written: readonly AnyRecord[], removedKeys: readonly string[]): void;
 }
