@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-/** Top to bottom: a folder imports only from those below it. */
+/** Imports may only point down this list. */
 const LAYERS = [
     ['test', 'bench', 'scripts', 'dev'],
     ['app'],

@@ -49,7 +49,7 @@ const CUSP_RULES: Record<HouseSystem, CuspRule> = {
 
 const dividesQuadrants = (system: HouseSystem): boolean => system === 'placidus' || system === 'koch';
 
-/** Placidus and Koch give way to Equal from 66° north or south. */
+/** At 66° of latitude and beyond, Equal houses replace Placidus and Koch. */
 function houseSystemAt(wanted: HouseSystem, latDeg: number): HouseSystem {
     return dividesQuadrants(wanted) && Math.abs(latDeg) >= HIGH_LATITUDE_DEG ? 'equal' : wanted;
 }

@@ -50,7 +50,7 @@ export interface Position {
     uncertaintyDeg?: number;
 }
 
-/** A point that cannot be computed is absent, never 0°: that is the Vernal Point, and makes false pictures. */
+/** An unknown position has no entry. A zero in its place would pass for the Vernal Point in every pattern. */
 export type Positions = Partial<Record<PointKey, Position>>;
 
 /** The ring of a chart's own points. Other rings are `directed`, `progressed`, `transit` or a group member's id. */

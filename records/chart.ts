@@ -34,7 +34,7 @@ export const DEFAULT_HOUSE_SYSTEM: HouseSystem = 'meridian';
 export interface ClockMoment {
     /** `1990-06-15T14:30:00`, Gregorian. */
     datetimeLocal: string;
-    /** East of Greenwich. It may hold a fraction: Paris until 1911 is 9.35. */
+    /** East of Greenwich. Not always whole: Paris mean time is 9.35. */
     utcOffsetMinutes: number;
     timeUnknown: boolean;
 }
@@ -68,7 +68,7 @@ export interface ChartSettings {
     /** The longitude under the pointer, 0 to 360, so that it stays on its point when the dial changes. */
     pointerDeg: number;
     enabledPoints: PointKey[];
-    /** The orb on the 360° and 90° dials; see `orbScale`. */
+    /** Before the fine dials scale it down: see `orbScale`. */
     orbDeg: number;
     crossArms: boolean;
     /** The houses that the 360° dial is turned to; absent for the chart's own. */

@@ -1,4 +1,4 @@
-/** Noto Serif for titles, names and big figures; Manrope for the rest. Nothing is under 11. */
+/** The type scale. The serif is kept for what heads a screen or a card. */
 import type { TextStyle } from 'react-native';
 
 export const font = {

@@ -57,7 +57,7 @@ export function PatternMeaning({ pattern }: { pattern: Pattern | Aspect | Symmet
     }
 }
 
-/** The sensitive point A+B−C, then what D brings to it. Any of the four points can be D. */
+/** The text of A+B−C, followed by D's contribution. Any of the four points can be D. */
 function PictureMeaning({ picture }: { picture: Pattern }): ReactNode {
     const { t } = useTranslation();
     const [place, setPlace] = useState(3);

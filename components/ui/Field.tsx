@@ -22,7 +22,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
     ref?: Ref<TextInput>;
 }
 
-/** A text box with its label above, and its hint or error below. */
+/** A labelled text box, with a line under it for a hint or an error. */
 export function Field({
     label,
     bare,

@@ -53,7 +53,7 @@ export function trueNodeDeg(moon: Track, jdTt: number): number {
     return lonDegOf(addScaled(scale(position, velocity[2]), velocity, -position[2]));
 }
 
-/** The mean apogee, projected from the Moon's orbit onto the ecliptic. */
+/** The ecliptic longitude of the mean apogee, which lies in the tilted plane of the orbit. */
 export function blackMoonDeg(jdTt: number): number {
     const nodeDeg = meanNodeDeg(jdTt);
     const fromNodeDeg = polynomial(MEAN_PERIGEE_DEG, centuriesSinceJ2000(jdTt)) + 180 - nodeDeg;

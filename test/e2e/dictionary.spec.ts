@@ -18,7 +18,7 @@ async function inspect(page, name) {
     await expectAccessible(page);
 }
 
-test('acceptance check 7: a search for Sun/Moon lists the built-in text and the user’s', async ({ page }) => {
+test('a search for Sun/Moon lists the built-in text and the user’s', async ({ page }) => {
     await page.goto('/search');
     await searchBox(page).fill('lune / soleil');
     await row(page, 'Sun/Moon').click();

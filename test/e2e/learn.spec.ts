@@ -31,7 +31,7 @@ test.beforeEach(async ({ page }) => {
     await page.goto('/learn');
 });
 
-test('check 8: a filter that leaves 3 points disables Start and shows a hint', async ({ page }) => {
+test('a filter that leaves 3 points disables Start and shows a hint', async ({ page }) => {
     await button(page, 'Quiz').click();
     await expect(button(page, 'Start')).toBeEnabled();
     await screenshot(page, 'learn-setup');
@@ -45,7 +45,7 @@ test('check 8: a filter that leaves 3 points disables Start and shows a hint', a
     await expect(button(page, 'Start')).toBeEnabled();
 });
 
-test('check 9: ten questions give a score out of 10, a retry, and progress that lasts', async ({ page }) => {
+test('ten questions give a score out of 10, a retry, and progress that lasts', async ({ page }) => {
     await button(page, 'Quiz').click();
     await button(page, 'Start').click();
     const asked = [];

@@ -29,7 +29,7 @@ async function openTool(page, name) {
 
 test.beforeEach(({ page }) => page.clock.setFixedTime('2025-07-01T12:00:00Z'));
 
-test('acceptance 5: the solar return of 2025 is created once, with the Sun on its natal place', async ({ page }) => {
+test('the solar return of 2025 is created once, with the Sun on its natal place', async ({ page }) => {
     await createChart(page);
     const natalDeg = await longitudeOf(page, 'Sun');
     await openTool(page, 'Returns');
