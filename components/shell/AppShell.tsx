@@ -36,9 +36,7 @@ export function AppShell(): ReactNode {
                     <SettingsContext value={settings}>
                         <StoresContext value={stores}>
                             <ToastHost>
-                                <BottomSheetModalProvider>
-                                    <Screens />
-                                </BottomSheetModalProvider>
+                                <Screens />
                             </ToastHost>
                         </StoresContext>
                     </SettingsContext>
@@ -60,7 +58,16 @@ function Screens(): ReactNode {
     const [orbitLibrary] = useState(() => createOrbitLibrary(services, smallBodyCache));
     return (
         <OrbitsContext value={orbitLibrary}>
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+            <BottomSheetModalProvider>
+                <Stack
+                    screenOptions={{
+                        headerShown: false,
+                        // From iOS 26 a swipe to the right anywhere goes back, which would compete with a drag on a dial or a graph.
+                        fullScreenGestureEnabled: false,
+                        contentStyle: { backgroundColor: page },
+                    }}
+                />
+            </BottomSheetModalProvider>
         </OrbitsContext>
     );
 }

@@ -18,7 +18,6 @@ interface ChipProps {
     glyphOnly?: boolean;
     /** Shares the width of its row with the others, however narrow. */
     fill?: boolean;
-    disabled?: boolean;
 }
 
 /** Its touch area is taller than its pill, so rows of chips need no gap between them: see `ChipRow`. */
@@ -29,13 +28,13 @@ export function Chip({
     glyph,
     glyphOnly,
     fill,
-    ...touch
+    onPress,
 }: ChipProps): ReactNode {
     const styles = useStyles();
     const { onChosen } = usePalette();
     return (
         <Touch
-            {...touch}
+            onPress={onPress}
             label={label}
             role={role}
             aria-checked={role === 'button' ? undefined : chosen}

@@ -35,7 +35,14 @@ export function Dialog({
     const { t } = useTranslation();
     const styles = useStyles();
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
+        <Modal
+            transparent
+            supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={title}
+            onRequestClose={onCancel}
+        >
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
                     <View style={styles.dialog}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, type GlyphName } from '@/theme';
+import { space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text, type Tone } from './Text';
@@ -11,16 +11,15 @@ interface LinkRowProps {
     label: string;
     detail?: string;
     icon?: IconName;
-    glyphs?: readonly GlyphName[];
     tone?: Tone;
     onPress: () => void;
 }
 
 /** A row of a card or a sheet that leads somewhere. */
-export function LinkRow({ label, detail, icon, glyphs, tone, onPress }: LinkRowProps): ReactNode {
+export function LinkRow({ label, detail, icon, tone, onPress }: LinkRowProps): ReactNode {
     return (
         <Touch label={label} accessibilityHint={detail} onPress={onPress} style={styles.row}>
-            {(icon || glyphs) && <Tile icon={icon} glyphs={glyphs} />}
+            {icon && <Tile icon={icon} />}
             <Column gap="none" fill>
                 <Text variant="strong" tone={tone}>
                     {label}

@@ -7,7 +7,7 @@ import {
 import { useNavigation } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/contexts/palette';
 import { useEscape } from '@/hooks/use-escape';
@@ -37,6 +37,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     const sheet = useRef<BottomSheetModal>(null);
     useLayoutEffect(() => {
         const modal = sheet.current;
+        // An open keyboard would cover the sheet.
+        Keyboard.dismiss();
         modal?.present();
         // Left to itself, a sheet that is unmounted before it has begun to rise stays on the screen.
         return () => modal?.dismiss();
@@ -62,9 +64,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             style={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
         >
             <BottomSheetScrollView>
-                <View
+                <FocusedView
                     role="dialog"
                     aria-modal
+                    onAccessibilityEscape={onClose}
                     aria-label={title}
                     style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
                 >
@@ -75,10 +78,25 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                         <IconButton icon="x" label={t('common.close')} onPress={onClose} raised />
                     </Inline>
                     {children}
-                </View>
+                </FocusedView>
             </BottomSheetScrollView>
         </BottomSheetModal>
     );
+}
+
+/** In a browser, the Tab key goes on from the sheet while it is open, and afterwards from the control that opened it. */
+function FocusedView(props: ViewProps): ReactNode {
+    const view = useRef<View>(null);
+    useLayoutEffect(() => {
+        if (Platform.OS !== 'web') return;
+        const content = view.current as unknown as HTMLElement;
+        const opener = document.activeElement as HTMLElement;
+        content.focus({ preventScroll: true });
+        return () => {
+            if (content.contains(document.activeElement)) opener.focus({ preventScroll: true });
+        };
+    }, []);
+    return <View {...props} ref={view} tabIndex={-1} />;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -106,7 +124,7 @@ function Handle(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-    content: { gap: space.lg, paddingHorizontal: space.xl },
+    content: { gap: space.lg, paddingHorizontal: space.xl, outlineStyle: 'solid', outlineWidth: 0 },
     scrim: { backgroundColor: palette.scrim },
     background: {
         position: 'absolute',
