@@ -29,7 +29,7 @@ export function Workspace({ chart, horoscope, rings, control, ...parts }: Worksp
     const points = rings.flatMap((ring) => ring.points);
     const index = indexRings(rings, { dial, orbDeg, crossArms });
     const text = patternText(t, rings);
-    const selection = useSelectionState(index, control.pointer);
+    const selection = useSelectionState(index, control.pointer, chart.updatedAt);
     const showDial = (): void => scroller.current?.scrollToOffset({ offset: 0 });
     const showPanel = (): void => scroller.current?.scrollToIndex({ index: 0 });
     return (

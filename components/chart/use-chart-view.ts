@@ -1,6 +1,6 @@
 /** A chart's dial, orb, points and pointer. A change shows at once and, for a saved chart, is then stored. */
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { usePointer } from '@/components/dial/pointer';
 import { useSettings } from '@/contexts/settings';
 import { useStores } from '@/contexts/stores';
@@ -27,11 +27,18 @@ export function useChartView(chartId: string, opening?: Opening): ViewControl {
         ...own,
     };
 
-    const store = (next: ChartView): void => {
-        if (charts.get(chartId)) void write(chartSettings.save({ ...next, chartId, pointerDeg: pointer.get() }));
+    // What is drawn after the dial can be tapped while it still shows an older view, and must not bring that one back.
+    const latest = useRef(view);
+    useEffect(() => {
+        latest.current = view;
+    });
+
+    const store = (): void => {
+        if (charts.get(chartId))
+            void write(chartSettings.save({ ...latest.current, chartId, pointerDeg: pointer.get() }));
     };
     const onPointerRest = useEffectEvent(() => {
-        if (pointer.get() !== chartSettings.get(chartId)?.pointerDeg) store(view);
+        if (pointer.get() !== chartSettings.get(chartId)?.pointerDeg) store();
     });
     useEffect(() => pointer.subscribe(({ dragging }) => dragging || onPointerRest()), [pointer]);
 
@@ -49,8 +56,9 @@ export function useChartView(chartId: string, opening?: Opening): ViewControl {
         view,
         pointer,
         changeView(changes) {
-            setOwn({ ...own, ...changes });
-            store({ ...view, ...changes });
+            latest.current = { ...latest.current, ...changes };
+            setOwn((before) => ({ ...before, ...changes }));
+            store();
         },
     };
 }

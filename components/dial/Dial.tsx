@@ -60,6 +60,7 @@ export function Dial({ model, index, pointer, selected, label, onTap }: DialProp
 
 const styles = StyleSheet.create({
     stage: { alignItems: 'center', justifyContent: 'center' },
+    // On Android, gestures pass through a view that has no background drawable; the radius gives it one.
     middle: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill, pointerEvents: 'box-only' },
     disc: { borderRadius: radius.pill },
     layers: { pointerEvents: 'none', overflow: 'hidden' },

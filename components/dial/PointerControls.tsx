@@ -1,6 +1,7 @@
 /** Every way to turn the pointer without touching the dial. */
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Column, Field, IconButton, Inline, Text } from '@/components/ui';
 import { neighbourAxisDeg } from '@/hamburg/axes';
 import { formatWithin } from '@/hamburg/degrees';
@@ -17,13 +18,25 @@ export function PointerControls({ pointer, index }: { pointer: Pointer; index: D
     const [typed, setTyped] = useState<{ text: string; refused?: boolean }>();
     useEffect(() => (typed ? pointer.subscribe(() => setTyped(undefined)) : undefined), [pointer, typed]);
 
-    const jump = (direction: 1 | -1): void => pointer.turnTo(neighbourAxisDeg(index, pointer.get(), direction));
-    const nudge = (direction: 1 | -1): void => pointer.turnTo(pointer.get() + direction * NUDGE_DEG);
     const submit = (): void => {
         if (!typed) return;
         const degree = readAngle(typed.text, LIMITS.longitudeDeg);
         if (degree.ok) pointer.turnTo(degree.value);
         else setTyped(degree.problem === 'empty' ? undefined : { ...typed, refused: true });
+    };
+    // On a phone the field keeps the focus when a button is tapped, and when Android's back button hides the keyboard.
+    const onKeyboardHidden = useEffectEvent(submit);
+    useEffect(() => {
+        const subscription = Keyboard.addListener('keyboardDidHide', () => onKeyboardHidden());
+        return () => subscription.remove();
+    }, []);
+    const jump = (direction: 1 | -1): void => {
+        submit();
+        pointer.turnTo(neighbourAxisDeg(index, pointer.get(), direction));
+    };
+    const nudge = (direction: 1 | -1): void => {
+        submit();
+        pointer.turnTo(pointer.get() + direction * NUDGE_DEG);
     };
     return (
         <Column gap="xs">

@@ -4,13 +4,16 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RAD_PER_DEG, signedDeg } from '@/astronomy/angles';
-import { durationMs, space } from '@/theme';
+import { durationMs } from '@/theme';
 import { angleOn, type DialModel } from './dial-model';
 import type { Xy } from './geometry';
 import type { Pointer } from './pointer';
 
 /** How often a drag reports where it is. Each follower takes one report in three: as fast as anyone reads. */
 const REPORT_EVERY_MS = 40;
+
+/** Less than a scroller waits for (8 on Android, 10 on iOS), so that the dial takes the finger before the page does. */
+const DRAG_FROM_POINTS = 6;
 
 function clockMs(): number {
     'worklet';
@@ -45,7 +48,7 @@ export function useDialGesture(
     // The pointer turns by as much as the finger does, wherever that is, so the finger need not hide it.
     const pan = Gesture.Pan()
         .withTestId('dial-drag')
-        .minDistance(space.sm)
+        .minDistance(DRAG_FROM_POINTS)
         .onBegin((touch) => drag.set({ fingerDeg: fingerDegAt(touch), unreportedDeg: 0, reportedAtMs: 0 }))
         .onUpdate((touch) => {
             const last = drag.get();

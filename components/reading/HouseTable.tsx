@@ -46,7 +46,7 @@ export function HouseTable(): ReactNode {
                         </Touch>
                     ))}
                 </View>
-                <ScrollView horizontal contentContainerStyle={styles.systems}>
+                <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.systems}>
                     <View role="radiogroup" aria-label={t('reading.houses.system')} style={styles.names}>
                         {offered.map(({ value, label }) => (
                             <Touch

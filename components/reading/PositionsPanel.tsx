@@ -8,7 +8,7 @@ import { FACT_NAMES, isRetrograde, pointFacts } from '@/components/chart/point-f
 import { RingGlyph } from '@/components/chart/RingGlyph';
 import { usePatternText } from '@/components/chart/use-pattern-text';
 import { useSelection, useWorkspace } from '@/components/chart/workspace-context';
-import { Button, Column, Glyph, List, Text, Touch } from '@/components/ui';
+import { Button, Column, EmptyState, Glyph, List, Text, Touch } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { signOf } from '@/hamburg/degrees';
 import { pointPattern } from '@/hamburg/pattern';
@@ -32,6 +32,9 @@ export function PositionsPanel(): ReactNode {
         });
         void copy(tableText([header, ...rows]));
     };
+    if (points.length === 0) {
+        return <EmptyState icon="eye" title={t('reading.noPoints.title')} text={t('reading.noPoints.text')} />;
+    }
     return (
         <List
             data={points}

@@ -6,8 +6,13 @@ import { useWrite } from '@/hooks/use-write';
 import type { Note } from '@/records/chart';
 import { LIMITS } from '@/records/limits';
 
+/** One keystroke's text. The same words can come twice while writes are queued, so drafts are compared by identity. */
+interface Draft {
+    body: string;
+}
+
 /** Texts that the database has not taken yet. They outlive their editor, so a failed save loses nothing. */
-const unstored = new Map<string, string>();
+const unstored = new Map<string, Draft>();
 
 export type NoteSubject = Pick<Note, 'id' | 'chartId' | 'pointKey'>;
 
@@ -30,13 +35,14 @@ export function useNote({ id, chartId, pointKey }: NoteSubject): NoteControl {
     const [excess, setExcess] = useState(0);
 
     const store = async (): Promise<void> => {
-        const body = unstored.get(id);
-        if (body === undefined) return;
+        const sent = unstored.get(id);
+        if (!sent) return;
+        const { body } = sent;
         const saved = await write<unknown>(body ? notes.save({ id, chartId, pointKey, body }) : notes.remove(id));
         setFailed(!saved);
         if (!saved) return;
-        if (unstored.get(id) === body) unstored.delete(id);
-        setDraft((latest) => (latest === body ? undefined : latest));
+        if (unstored.get(id) === sent) unstored.delete(id);
+        setDraft((latest) => (latest === sent ? undefined : latest));
     };
     const retry = useEffectEvent(() => void store());
     useEffect(() => {
@@ -48,7 +54,7 @@ export function useNote({ id, chartId, pointKey }: NoteSubject): NoteControl {
     }, []);
 
     const storedBody = stored?.body ?? '';
-    const shownBody = draft ?? storedBody;
+    const shownBody = draft?.body ?? storedBody;
     const pending = failed ? 'failed' : 'saving';
     return {
         body: shownBody,
@@ -60,8 +66,9 @@ export function useNote({ id, chartId, pointKey }: NoteSubject): NoteControl {
             const over = Math.max(0, [...body].length - LIMITS.note.max);
             setExcess(over);
             if (over > 0) return;
-            unstored.set(id, body);
-            setDraft(body);
+            const next = { body };
+            unstored.set(id, next);
+            setDraft(next);
             void store();
         },
     };

@@ -1,5 +1,5 @@
-import { button, expect, field, screenshot, shown, tab, test } from './fixtures';
-import { dragPointer, tapGlyph } from './on-dial';
+import { button, control, expect, expectAccessible, field, screenshot, shown, tab, test } from './fixtures';
+import { dialTop, dragPointer, swipeOnDial, tapGlyph } from './on-dial';
 import { momentAddress } from './sample-charts';
 
 test.beforeEach(({ page }) => page.goto(momentAddress()));
@@ -11,11 +11,74 @@ test('a drag turns the pointer and the readout follows', async ({ page }) => {
     await expect(field(page, 'Pointer')).toHaveValue(/^22°(29|30)′/);
 });
 
+test('a finger on the ring turns the pointer, and one from the middle scrolls the page', async ({ page }) => {
+    await expect(field(page, 'Pointer')).toHaveValue('0°00′00″');
+    const top = await dialTop(page);
+    await swipeOnDial(
+        page,
+        Array.from({ length: 19 }, (_, step) => [0.4, 270 + 5 * step]),
+    );
+    await expect(field(page, 'Pointer')).toHaveValue(/^22°(2[89]|3[01])′/);
+    expect(await dialTop(page)).toBe(top);
+
+    await swipeOnDial(
+        page,
+        Array.from({ length: 10 }, (_, step) => [0.04 * step, 10]),
+    );
+    await expect.poll(() => dialTop(page)).toBeLessThan(top - 50);
+    await expect(field(page, 'Pointer')).toHaveValue(/^22°(2[89]|3[01])′/);
+});
+
+test('the keyboard works tabs, switches, and the chips of a sheet', async ({ page }) => {
+    await tab(page, '360°').press('Space');
+    await expect(tab(page, '360°')).toHaveAttribute('aria-selected', 'true');
+
+    await button(page, 'Points').press('Space');
+    await expect(page.getByRole('dialog')).toBeFocused();
+    for (const key of ['Tab', 'Tab', 'Tab', 'Space']) await page.keyboard.press(key);
+    await expect(page.getByRole('checkbox').first()).not.toBeChecked();
+    await screenshot(page, 'dial-keyboard');
+    await page.keyboard.press('Escape');
+    await expect(button(page, 'Points')).toBeFocused();
+
+    await button(page, 'Orb 1°').press('Enter');
+    await page.getByRole('switch').press('Space');
+    await expect(page.getByRole('switch')).toBeChecked();
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('switch')).not.toBeChecked();
+});
+
+test('with every point off, each sub-tab still opens', async ({ page }) => {
+    await tapGlyph(page, 'sun');
+    await button(page, 'Close').click();
+    await button(page, 'Points').click();
+    for (let left = 3; left > 0; left--) {
+        await expect(button(page, 'None')).toHaveCount(left);
+        await button(page, 'None').first().click();
+    }
+    await expect(button(page, 'None')).toHaveCount(0);
+    await page.getByRole('checkbox', { checked: true }).click();
+    await page.keyboard.press('Escape');
+    await expect(shown(page, 'No points on the dial')).toBeVisible();
+    await button(page, 'Next axis').click();
+    await expect(field(page, 'Pointer')).toHaveValue('84°08′58″');
+    await screenshot(page, 'dial-empty');
+    await expectAccessible(page);
+    for (const subTab of await page.getByRole('tablist').last().getByRole('tab').all()) {
+        await subTab.click();
+        await expect(control(page, 'tabpanel', await subTab.innerText())).not.toBeEmpty();
+        await expect(page.getByRole('tabpanel')).not.toContainText(/NaN|undefined|[−-]0/);
+    }
+});
+
 test('the pointer is typed, nudged, stepped and snapped to a glyph', async ({ page }) => {
     await field(page, 'Pointer').fill('12,5');
     await page.keyboard.press('Enter');
     await button(page, 'Forward one minute of arc').click();
     await expect(field(page, 'Pointer')).toHaveValue('12°31′00″');
+    await field(page, 'Pointer').fill('40');
+    await button(page, 'Forward one minute of arc').tap();
+    await expect(field(page, 'Pointer')).toHaveValue('40°01′00″');
     await field(page, 'Pointer').fill('north');
     await page.keyboard.press('Enter');
     await expect(shown(page, 'Type a degree from 0 to 360')).toBeVisible();

@@ -1,4 +1,6 @@
 /** Finds and touches things on the dial in front. Angles run anticlockwise from the top. */
+import { xyAt } from '@/components/dial/geometry';
+
 const dial = (page) => page.getByRole('img', { name: /dial\./ });
 
 async function centreOf(locator) {
@@ -17,6 +19,22 @@ export async function angleOfGlyph(page, key) {
     const [centreX, centreY] = await centreOf(dial(page));
     return (Math.atan2(centreX - x, centreY - y) * 180) / Math.PI;
 }
+
+/** A real finger, through places given as [share of the dial's width from its centre, angle]. */
+export async function swipeOnDial(page, places) {
+    const { x, y, width } = await dial(page).boundingBox();
+    const session = await page.context().newCDPSession(page);
+    for (const [step, [share, angleDeg]] of places.entries()) {
+        const finger = xyAt(share * width, angleDeg);
+        await session.send('Input.dispatchTouchEvent', {
+            type: step === 0 ? 'touchStart' : 'touchMove',
+            touchPoints: [{ x: x + width / 2 + finger.x, y: y + width / 2 + finger.y }],
+        });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export const dialTop = async (page) => (await dial(page).boundingBox()).y;
 
 /** Drags from the top of the rim. `beforeRelease` runs while the button is still down. */
 export async function dragPointer(page, toDeg, beforeRelease = async () => {}) {

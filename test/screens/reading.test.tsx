@@ -45,3 +45,13 @@ test('a note that cannot be saved says so, outlives its sub-tab, and is saved on
     fireEvent.changeText(screen.getByLabelText('Note on the chart'), '');
     await waitFor(async () => expect((await reopen()).notes.all()).toEqual([]));
 });
+
+test('a note typed back to its earlier words is kept when only those were stored first', async () => {
+    const { connection } = await openApp('/chart/sample/notes');
+    const box = await screen.findByLabelText('Note on the chart');
+    let writes = 0;
+    connection.failWhen = (sql) => sql.startsWith('INSERT') && ++writes > 2;
+    for (const text of ['Move', 'Moves', 'Move']) fireEvent.changeText(box, text);
+    await screen.findByText(/This note is not saved/);
+    expect(box).toHaveDisplayValue('Move');
+});
