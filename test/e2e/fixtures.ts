@@ -39,19 +39,22 @@ export const field = (page, name) => control(page, 'textbox', name);
 /** Text that can be seen: screens behind the one in front stay in the page. */
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
+export async function closeSheet(page) {
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 /** Saves test-results/screens/<name>.png once sheets and the pointer have come to rest. */
 export async function screenshot(page, name) {
     await page.waitForTimeout(500);
     await page.screenshot({ path: `test-results/screens/${name}.png` });
 }
 
-/** Fails on what axe finds serious or critical. */
-export async function expectAccessible(page, check = expect) {
+/** Fails on what axe finds serious or critical, in the whole page or `within` a selector. */
+export async function expectAccessible(page, { check = expect, within = '' } = {}) {
     // The legacy mode runs in the page itself, and spares each call a second one.
-    const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const { violations } = await (within ? axe.include(within) : axe).analyze();
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     check(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }

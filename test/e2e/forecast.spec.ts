@@ -1,13 +1,9 @@
-import { button, control, expect, expectAccessible, field, screenshot, shown, tab, test } from './fixtures';
+import { button, closeSheet, control, expect, expectAccessible, field, screenshot, shown, tab, test } from './fixtures';
 import { createChart, momentAddress, pickTown } from './sample-charts';
 
 const starting = (page, words) => page.getByRole('button', { name: new RegExp(`^${words}`) });
 const dialDate = (page) => starting(page, 'Date on the dial');
 const glyph = (page, id) => page.getByTestId(id).filter({ visible: true });
-const closeSheet = async (page) => {
-    await page.keyboard.press('Escape');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-};
 
 async function typeDate(page, date, time = '14:30') {
     await dialDate(page).click();

@@ -36,7 +36,7 @@ function overflowing() {
 
 async function inspect(page, name) {
     await expect(control(page, 'progressbar', /^(Loading|Chargement)/)).toHaveCount(0);
-    await test.step(name, () => expectAccessible(page, expect.soft));
+    await test.step(name, () => expectAccessible(page, { check: expect.soft }));
     expect.soft((await page.evaluate(wordsOfPage)).match(RAW_STRING), `untranslated on ${name}`).toBeNull();
     expect.soft(await page.evaluate(overflowing), `overflowing on ${name}`).toEqual([]);
     await page.screenshot({ path: `test-results/screens/tour-${name}.png` });
