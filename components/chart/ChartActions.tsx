@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, LinkRow, Sheet } from '@/components/ui';
 import { useStores } from '@/contexts/stores';
 import { useToast } from '@/contexts/toast';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import type { Chart } from '@/records/chart';
 import { chartHref } from './chart-links';
@@ -26,11 +27,10 @@ export function ChartActions({ chart, control, saved, memberIds, onTab }: ChartA
     const write = useWrite();
     const toast = useToast();
     const [open, setOpen] = useState(false);
-    const [saving, setSaving] = useState(false);
+    const { busy, oneAtATime } = useTapGuard();
     const tools = CHART_TOOLS.filter(({ offered }) => offered(chart, saved));
 
     const save = async (): Promise<void> => {
-        setSaving(true);
         const stored = await charts
             .save({ ...chart, id: undefined })
             .catch(() => toast(t('common.saveFailed'), 'error'));
@@ -39,12 +39,17 @@ export function ChartActions({ chart, control, saved, memberIds, onTab }: ChartA
             await write(chartSettings.save({ ...control.view, chartId: stored.id, pointerDeg: control.pointer.get() }));
             router[onTab ? 'push' : 'replace'](chartHref(stored.id));
         }
-        setSaving(false);
     };
     return (
         <>
             {!saved && (
-                <IconButton icon="bookmark" tone="gold" label={t('chart.save')} onPress={save} disabled={saving} />
+                <IconButton
+                    icon="bookmark"
+                    tone="gold"
+                    label={t('chart.save')}
+                    onPress={() => oneAtATime(save)}
+                    disabled={busy}
+                />
             )}
             {tools.length > 0 && <IconButton icon="grid" label={t('chart.tools')} onPress={() => setOpen(true)} />}
             {open && (

@@ -2,13 +2,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Chip, ChipRow, Column, Dialog, Field, IconButton, Inline, Text } from '@/components/ui';
+import { NameDialog } from '@/components/form/NameDialog';
+import { Button, Card, Chip, ChipRow, Column, Dialog, IconButton, Inline, Text } from '@/components/ui';
 import { useStored, useStores } from '@/contexts/stores';
-import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useWrite } from '@/hooks/use-write';
 import { foldText } from '@/records/fold-text';
 import type { QuizPreset } from '@/records/learning';
-import { LIMITS } from '@/records/limits';
 import { space } from '@/theme';
 import type { QuizFilter, Setup } from './quiz';
 
@@ -83,7 +82,7 @@ export function PresetList({ setup, onChange }: PresetsProps): ReactNode {
                 );
             })}
             <Button kind="third" icon="bookmark" label={t('quiz.presets.save')} onPress={() => setNaming(setup)} />
-            {naming && <NameDialog draft={naming} onSaved={onNamed} onCancel={() => setNaming(undefined)} />}
+            {naming && <PresetNameDialog draft={naming} onSaved={onNamed} onCancel={() => setNaming(undefined)} />}
             {deleting && (
                 <Dialog
                     danger
@@ -101,57 +100,32 @@ export function PresetList({ setup, onChange }: PresetsProps): ReactNode {
     );
 }
 
-interface NameDialogProps {
+interface PresetNameDialogProps {
     /** With an id, a preset to rename. */
     draft: QuizFilter & Partial<QuizPreset>;
     onSaved: (preset: QuizPreset) => void;
     onCancel: () => void;
 }
 
-function NameDialog({ draft, onSaved, onCancel }: NameDialogProps): ReactNode {
+function PresetNameDialog({ draft, onSaved, onCancel }: PresetNameDialogProps): ReactNode {
     const { t } = useTranslation();
     const { quizPresets } = useStores();
-    const [typed, setTyped] = useState(draft.name ?? '');
-    const [error, setError] = useState<string>();
-    const { once } = useTapGuard();
-
-    const refuse = (reason: string): false => {
-        setError(reason);
-        return false;
-    };
-    const store = async (): Promise<boolean> => {
-        const name = typed.trim();
+    const objection = (name: string): string | undefined => {
+        if (!name) return t('quiz.presets.nameMissing');
         const taken = quizPresets
             .all()
             .some((other) => other.id !== draft.id && foldText(other.name) === foldText(name));
-        if (!name || taken) return refuse(t(taken ? 'quiz.presets.nameTaken' : 'quiz.presets.nameMissing'));
-        // A toast would be hidden behind the dialog.
-        const saved = await quizPresets.save({ ...draft, name }).catch(() => refuse(t('common.saveFailed')));
-        if (saved) onSaved(saved);
-        return !!saved;
+        return taken ? t('quiz.presets.nameTaken') : undefined;
     };
-    const save = (): Promise<void> => once(store);
     return (
-        <Dialog
+        <NameDialog
             title={t(draft.id ? 'quiz.presets.rename' : 'quiz.presets.save')}
-            confirmLabel={t('common.save')}
-            onConfirm={save}
+            label={t('quiz.presets.name')}
+            name={draft.name}
+            objection={objection}
+            store={(name) => quizPresets.save({ ...draft, name }).then(onSaved)}
             onCancel={onCancel}
-        >
-            <Field
-                autoFocus
-                label={t('quiz.presets.name')}
-                value={typed}
-                error={error}
-                maxLength={LIMITS.name.max}
-                returnKeyType="done"
-                onChangeText={(text) => {
-                    setTyped(text);
-                    setError(undefined);
-                }}
-                onSubmitEditing={save}
-            />
-        </Dialog>
+        />
     );
 }
 
