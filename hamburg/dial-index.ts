@@ -53,6 +53,8 @@ function takesPart(point: DialPoint, drawn: readonly DialPoint[]): boolean {
     const repeats = (isOriginal: (other: DialPoint) => boolean): boolean =>
         drawn.some((other) => isOriginal(other) && distanceDeg(other.lonDeg - lonDeg) < REPEAT_DEG);
     if (key === 'vernalPoint') return !repeats((other) => other.key === key && compareInSchoolOrder(other, point) < 0);
+    // Directed again, an advanced angle forms pictures with the arc itself, in every chart.
+    if (ring === DIRECTED_RING && (key === 'advancedMeridian' || key === 'advancedAscendant')) return false;
     const sourceRings = [ring, DIRECTED_RING];
     if (key in DERIVED_FROM)
         return !repeats((other) => other.key === DERIVED_FROM[key] && sourceRings.includes(other.ring));

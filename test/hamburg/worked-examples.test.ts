@@ -4,7 +4,7 @@ import { indexDial } from '@/hamburg/dial-index';
 import { formatHouseCell, houseTable } from '@/hamburg/houses';
 import { findPictures } from '@/hamburg/pictures';
 import { BASE_POINTS, onRing } from '@/hamburg/points';
-import { solarArcDeg } from '@/hamburg/solar-arc';
+import { directedPositions, solarArcDeg } from '@/hamburg/solar-arc';
 import { findTriples } from '@/hamburg/symmetries';
 import { isAngle } from '@/hamburg/tracks';
 import { expectAngles, keysOf, lonsOf, momentAt } from './fixtures';
@@ -88,4 +88,14 @@ test('the picture that the two advanced angles always form is not listed', () =>
     expect(findPictures(indexDial(angles, { dial: 360, orbDeg: 1 }))).toEqual([]);
     angles[3].lonDeg += 0.5;
     expect(findPictures(indexDial(angles, { dial: 360, orbDeg: 1 }))).toHaveLength(1);
+});
+
+test('an advanced angle that is directed again forms no picture with the arc', () => {
+    const birth = momentAt('1990-06-15T12:30');
+    const asOfJdUt = birth.jdUt + 12_000;
+    const natal = castPositions(birth, { asOfJdUt });
+    const directed = directedPositions(natal, solarArcDeg(birth.jdUt, asOfJdUt));
+    const keys = ['midheaven', 'sun', 'advancedMeridian'];
+    const points = [...onRing(natal, 'natal', keys), ...onRing(directed, 'directed', keys)];
+    expect(findPictures(indexDial(points, { dial: 360, orbDeg: 0.1 }))).toEqual([]);
 });
