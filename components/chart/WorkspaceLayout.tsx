@@ -14,6 +14,7 @@ import type { Panel } from './workspace-context';
 const PARTS = ['tabs', 'panel'];
 const STICKY = [1];
 const DIAL_SHARE_OF_HEIGHT = 0.6;
+const LOWEST_TABS_SHARE = 0.7;
 
 export interface WorkspaceParts {
     panels: readonly Panel[];
@@ -55,7 +56,11 @@ export function WorkspaceLayout({ panels, panelKey, onPanel, above, wide, scroll
         if (isFirst && topic) showPanel();
     };
     const open = (key: string): void => {
-        if (scrolled.current > deskHeight.current) showPanel();
+        const tabsTop = deskHeight.current - scrolled.current;
+        if (tabsTop < 0) showPanel();
+        // At the very foot of the screen, a tap would seem to do nothing.
+        else if (tabsTop > height * LOWEST_TABS_SHARE)
+            scroller.current?.scrollToOffset({ offset: deskHeight.current - height / 3 });
         showKey(key);
     };
     const desk = <DialDesk side={side} />;

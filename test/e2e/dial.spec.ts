@@ -140,3 +140,9 @@ test('points are turned on and off, and the table is copied', async ({ page }) =
     await page.setViewportSize({ width: 1024, height: 768 });
     await screenshot(page, 'dial-wide');
 });
+
+test('a sub-tab tapped at the foot of a short screen brings its rows into view', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 650 });
+    await tab(page, 'Aspects').click();
+    await expect(shown(page, 'Chance alone would give')).toBeInViewport();
+});
