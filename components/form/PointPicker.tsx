@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { Choice, Column, Glyph, Icon, Sheet, Text, Touch } from '@/components/ui';
+import { Choice, Column, fieldBox, Glyph, Icon, Sheet, Text, Touch } from '@/components/ui';
 import { themedStyles } from '@/contexts/palette';
 import { FAMILIES, FAMILY_POINTS, POINTS, type PointKey } from '@/hamburg/points';
 import { pointName } from '@/i18n/format';
-import { radius, size, space } from '@/theme';
+import { size, space } from '@/theme';
 
 interface PointPickerProps<Key extends PointKey> {
     label: string;
@@ -31,10 +30,6 @@ export function PointPicker<Key extends PointKey = PointKey>({
     const keys: readonly PointKey[] = offered ?? POINTS;
     const name = value ? pointName(t, value) : t('formula.choosePoint');
 
-    const show = (): void => {
-        Keyboard.dismiss();
-        setOpen(true);
-    };
     const choose = (key: Key): void => {
         setOpen(false);
         onChange(key);
@@ -44,7 +39,7 @@ export function PointPicker<Key extends PointKey = PointKey>({
             <Text variant="label" tone="reading">
                 {label}
             </Text>
-            <Touch label={`${label}, ${name}`} onPress={show} style={styles.box}>
+            <Touch label={`${label}, ${name}`} onPress={() => setOpen(true)} style={styles.box}>
                 {value && <Glyph name={value} />}
                 <Text tone={value ? 'text' : 'quiet'} numberOfLines={1} fill>
                     {name}
@@ -77,14 +72,8 @@ export function PointPicker<Key extends PointKey = PointKey>({
 
 const useStyles = themedStyles((palette) => ({
     box: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
+        ...fieldBox(palette),
         minHeight: size.touch + 2 * size.line,
         paddingHorizontal: space.md,
-        borderRadius: radius.field,
-        borderWidth: size.line,
-        borderColor: palette.edge,
-        backgroundColor: palette.sheet,
     },
 }));

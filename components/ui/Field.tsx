@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 import { themedStyles, usePalette } from '@/contexts/palette';
-import { font, radius, size, space, typography } from '@/theme';
+import { font, radius, size, space, typography, type Palette } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -83,16 +83,21 @@ export function Field({
     );
 }
 
+/** The frame of a field, and of any control that must look like one. */
+export const fieldBox = (palette: Palette): ViewStyle => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderRadius: radius.field,
+    borderWidth: size.line,
+    borderColor: palette.edge,
+    backgroundColor: palette.sheet,
+});
+
 const useStyles = themedStyles((palette) => ({
     box: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
+        ...fieldBox(palette),
         paddingLeft: space.md,
-        borderRadius: radius.field,
-        borderWidth: size.line,
-        borderColor: palette.edge,
-        backgroundColor: palette.sheet,
     },
     focused: { borderColor: palette.gold, outlineColor: palette.gold, outlineStyle: 'solid', outlineWidth: size.line },
     wrong: { borderColor: palette.error, outlineColor: palette.error },
